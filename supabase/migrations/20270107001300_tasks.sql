@@ -107,7 +107,7 @@ begin
     v_task.id, v_order.business_id, v_order.branch_id, v_order.id,
     v_task.kind, v_task.assignee_id, v_task.due_at
   )
-  on conflict (id) do update set due_at = excluded.due_at;
+  on conflict (id) do update set kind = excluded.kind, due_at = excluded.due_at;
 
   -- The new assignee starts afresh.
   update public.tasks

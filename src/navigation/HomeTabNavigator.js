@@ -1,0 +1,44 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import CrashGuard from '../components/CrashGuard';
+import Icon from '../components/Icon';
+import { useProfile } from '../context/ProfileContext';
+import { useMyTasks } from '../hooks/useMyTasks';
+import { colors } from '../theme';
+import { tabsFor } from './routes';
+
+const Tab = createBottomTabNavigator();
+const BAR_HEIGHT = 56;
+
+export default function HomeTabNavigator() {
+  const { user, manages } = useProfile();
+  const { count } = useMyTasks();
+  const { bottom } = useSafeAreaInsets();
+  const tabWithTasks = manages ? 'More' : 'MyTasks';
+
+  return (
+    <Tab.Navigator
+      backBehavior="history"
+      screenLayout={({ children }) => <CrashGuard>{children}</CrashGuard>}
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: colors.muted,
+        tabBarStyle: { height: BAR_HEIGHT + bottom },
+        tabBarBadgeStyle: { backgroundColor: colors.primary },
+      }}
+    >
+      {tabsFor(user.role).map(({ name, component, icon, title = name }) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{
+            title,
+            tabBarIcon: ({ color }) => <Icon name={icon} color={color} size={21} />,
+            tabBarBadge: name === tabWithTasks && count > 0 ? count : undefined,
+          }}
+        />
+      ))}
+    </Tab.Navigator>
+  );
+}

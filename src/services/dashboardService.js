@@ -1,0 +1,4 @@
+import { callFunction } from './api';
+
+export const getDashboard = (period, branchId) =>
+  callFunction('dashboard', { period, branch_id: branchId });

@@ -1,0 +1,8 @@
+/** Returns a function that runs async jobs one after another, whether or not they fail. */
+export function createTurns() {
+  let last = Promise.resolve();
+  return (job) => {
+    last = last.then(job, job);
+    return last;
+  };
+}
