@@ -6,7 +6,8 @@ import { run } from './shell.mjs';
 export async function exportApp(stack, folder, platforms = ['web']) {
   console.log(`Building the app for ${platforms.join(' and ')}…`);
   const platformFlags = platforms.flatMap((platform) => ['--platform', platform]);
-  await run(['expo', 'export', ...platformFlags, '--no-bytecode', '--output-dir', folder], {
+  const flags = [...platformFlags, '--no-bytecode', '--source-maps', '--output-dir', folder];
+  await run(['expo', 'export', ...flags], {
     quiet: true,
     env: {
       SUPABASE_URL: stack.API_URL,

@@ -42,7 +42,7 @@ async function waitUntil(isReady, what) {
   throw new Error(`${what} did not start within two minutes.`);
 }
 
-export async function startSupabase() {
+async function startSupabase() {
   await supabase(['start']);
   await waitUntil(() => answers('/functions/v1/live-updates', 'OPTIONS'), 'The Edge Functions');
 }
@@ -112,5 +112,15 @@ export function joinStack(cleanUp) {
     await migrate(state);
     await startGateway(state);
     return { ...status, GATEWAY_URL };
+  });
+}
+
+/** Stops Supabase for the length of `work`. Returns false if someone else started it or uses it. */
+export function withSupabaseStopped(work) {
+  return withState(async (state) => {
+    if (!state.startedSupabase || state.userPids.length > 1) return false;
+    await supabase(['stop']);
+    await work().finally(startSupabase);
+    return true;
   });
 }

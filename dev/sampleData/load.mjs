@@ -129,10 +129,9 @@ export async function giveLogin({ db, service }, user, password) {
   const account = { email: user.email, password, email_confirm: true };
   const { data, error } = await service.auth.admin.createUser(account);
   if (error) throw error;
-  await db.query('update public.users set auth_subject = $2 where id = $1', [
-    user.id,
-    data.user.id,
-  ]);
+
+  const link = 'update public.users set auth_subject = $2 where id = $1 returning *';
+  return { ...(await db.query(link, [user.id, data.user.id])).rows[0], password };
 }
 
 export async function removeBusinesses({ db, service }, businessIds) {

@@ -9,7 +9,7 @@ const LONGEST_SIDE = 1600;
 const LARGEST_ORIGINAL_MB = 40;
 const NOT_A_PHOTO = 'That file is not a photo that can be opened. Choose a JPEG or PNG image.';
 
-export async function shrinkPhoto(uri) {
+async function shrinkPhoto(uri) {
   try {
     const context = ImageManipulator.manipulate(uri);
     const { width, height } = await context.renderAsync();
@@ -41,3 +41,10 @@ export const askForTagCamera = async () => (await Camera.requestCameraPermission
 export const pickFromLibrary = () => pick(ImagePicker.launchImageLibraryAsync, NOT_A_PHOTO);
 export const takeWithCamera = () =>
   pick(ImagePicker.launchCameraAsync, 'The camera gave no photo. Choose one from the library.');
+
+export async function takeFromPreview(cameraView) {
+  const { uri } = await cameraView.takePictureAsync().catch(() => {
+    throw new AppError('The camera was not ready. Try again.');
+  });
+  return shrinkPhoto(uri);
+}

@@ -164,7 +164,7 @@ create table public.tasks (
   done_at timestamptz,
   cancelled_at timestamptz,
   photo_ids uuid[] not null default '{}',
-  unique (order_id, id),
+  unique (order_id, id, business_id),
   foreign key (order_id, branch_id, business_id)
     references public.orders (id, branch_id, business_id),
   foreign key (business_id, assignee_id) references public.users (business_id, id)
@@ -191,7 +191,8 @@ create table public.photos (
   created_at timestamptz not null default now(),
   foreign key (order_id, branch_id, business_id)
     references public.orders (id, branch_id, business_id),
-  foreign key (order_id, task_id) references public.tasks (order_id, id),
+  foreign key (order_id, task_id, business_id)
+    references public.tasks (order_id, id, business_id),
   foreign key (business_id, taken_by) references public.users (business_id, id)
 );
 

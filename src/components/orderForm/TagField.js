@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { usePhotoChooser } from '../../hooks/usePhotoChooser';
-import { askForTagCamera, shrinkPhoto } from '../../services/photoPicker';
+import { askForTagCamera, takeFromPreview } from '../../services/photoPicker';
 import { colors, radius } from '../../theme';
 import ActionButton from '../ActionButton';
 import Button from '../Button';
@@ -17,8 +17,7 @@ function TagCameraModal({ onTaken, onFailure, onClose }) {
   const [isReady, setReady] = useState(false);
 
   async function take() {
-    const { uri } = await camera.current.takePictureAsync();
-    onTaken(await shrinkPhoto(uri));
+    onTaken(await takeFromPreview(camera.current));
     onClose();
   }
   return (

@@ -1,0 +1,26 @@
+import { openLaundry } from '../support/laundry';
+
+let owner, branchA, branchB;
+beforeEach(async () => {
+  ({ owner, branchA, branchB } = await openLaundry());
+});
+
+test('a prefix is given by default, unique, and fixed after the first order', async () => {
+  expect((await owner.saveBranch({ name: 'North' })).prefix).toBe('B3');
+  await expect(owner.saveBranch({ name: 'South', prefix: ' b1' })).rejects.toThrow('already uses');
+
+  await owner.saveBranch({ id: branchB.id, prefix: 'mill' });
+  expect((await owner.create({ branch_id: branchB.id })).number).toBe('MILL-000001');
+  await expect(owner.saveBranch({ id: branchB.id, prefix: 'X' })).rejects.toThrow('is fixed');
+});
+
+test('a branch with open orders stays active, and an inactive one gets none', async () => {
+  const close = () => owner.saveBranch({ id: branchA.id, active: false });
+  const order = await owner.create();
+  await expect(close()).rejects.toThrow('stays active');
+
+  const delivered = await owner.advance(order, 'delivered');
+  await close();
+  await expect(owner.create()).rejects.toThrow('no longer active');
+  await expect(owner.move(delivered, 'ready')).rejects.toThrow('no longer active');
+});
