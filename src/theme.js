@@ -51,6 +51,7 @@ export const inputSurface = {
   borderWidth: 1,
   borderStyle: 'solid',
   borderColor: colors.inputOutline,
+  outlineColor: colors.primary,
   borderRadius: radius.control,
   backgroundColor: colors.card,
   color: colors.text,

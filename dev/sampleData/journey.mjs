@@ -3,10 +3,10 @@
 export const HOUR = 3_600_000;
 
 const USUAL_HOURS = {
-  pickup_scheduled: [2, 9],
-  received: [1, 10],
-  in_process: [4, 18],
-  ready: [2, 26],
+  pickup_scheduled: [2, 8],
+  received: [0.5, 6],
+  in_process: [3, 14],
+  ready: [1, 22],
   out_for_delivery: [0.5, 3],
 };
 
@@ -22,12 +22,13 @@ function statusesOf(random, { isPickup, isDelivery }) {
 }
 
 /** The order's whole course as [{status, at}], including the part that is still to come. */
-export function planJourney(random, createdAt, kind) {
+export function planJourney(random, createdAt, { whenOpen, ...kind }) {
   let at = createdAt;
   return statusesOf(random, kind).map((status) => {
     const step = { status, at };
     const slowness = random.chance(0.04) ? 5 : 1;
-    at += Math.round(random.float(...(USUAL_HOURS[status] ?? [0, 1])) * slowness * HOUR);
+    const hours = random.float(...(USUAL_HOURS[status] ?? [0, 1])) * slowness;
+    at = whenOpen(at + Math.round(hours * HOUR));
     return step;
   });
 }

@@ -3,6 +3,7 @@ import pg from 'pg';
 import { createNodeClient } from '../../scripts/nodeClient.mjs';
 import { generateBusiness } from './business.mjs';
 import { HOUR } from './journey.mjs';
+import { createWhenOpen } from './openingHours.mjs';
 import { generateOrder } from './order.mjs';
 import { createRandom } from './random.mjs';
 
@@ -38,14 +39,12 @@ export async function insertRows(db, table, rows) {
   );
 }
 
-/** Times in the last `days` days, mostly while the doors are open. */
-function orderTimes(random, { orderCount, days, timezone }, now) {
-  const clock = new Intl.DateTimeFormat('en-GB', { timeZone: timezone, hour: 'numeric' });
+function orderTimes(random, plan, now) {
+  const whenOpen = createWhenOpen(plan, now);
   const times = [];
-  while (times.length < orderCount) {
-    const time = now - random.int(1000, days * 24 * HOUR);
-    const hour = Number(clock.format(time));
-    if ((hour >= 7 && hour < 21) || random.chance(0.1)) times.push(time);
+  while (times.length < plan.orderCount) {
+    const createdAt = now - random.int(1000, plan.days * 24 * HOUR);
+    if (whenOpen(createdAt) === createdAt) times.push({ createdAt, now, whenOpen });
   }
   return times;
 }
@@ -103,11 +102,10 @@ export async function loadBusinesses({ db }, plans, { seed, now = Date.now() }) 
 
   const shops = businesses.map(shopsOf);
   const arrivals = plans.flatMap((plan, index) =>
-    orderTimes(random, plan, now).map((createdAt) => ({
+    orderTimes(random, plan, now).map((times) => ({
       shop: random.pick(shops[index]),
       services: businesses[index].services,
-      createdAt,
-      now,
+      ...times,
     })),
   );
   await loadOrders(
@@ -130,8 +128,8 @@ export async function giveLogin({ db, service }, user, password) {
   const { data, error } = await service.auth.admin.createUser(account);
   if (error) throw error;
 
-  const link = 'update public.users set auth_subject = $2 where id = $1 returning *';
-  return { ...(await db.query(link, [user.id, data.user.id])).rows[0], password };
+  const link = 'update public.users set auth_subject = $2, email = $3 where id = $1 returning *';
+  return { ...(await db.query(link, [user.id, data.user.id, user.email])).rows[0], password };
 }
 
 export async function removeBusinesses({ db, service }, businessIds) {

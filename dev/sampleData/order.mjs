@@ -33,14 +33,13 @@ function generatePayments(random, { order, journey, now }) {
   return order.cancelled_at ? [payment, refund] : [payment];
 }
 
-function generateTasks(random, { order, journey, now, staff }) {
+function generateTasks(random, { order, journey, now, staff, hoursOn }) {
   const reached = (status) => journey.find((step) => step.status === status)?.at;
-  const createdAt = journey[0].at;
   const plans = [
     order.pickup_address && ['pickup', +order.pickup_window_end, reached('received')],
     random.chance(0.7) && [
       random.pick(['wash', 'dryclean', 'iron']),
-      createdAt + (order.pickup_address ? 32 : 26) * HOUR,
+      hoursOn(order.pickup_address ? 32 : 25),
       reached('ready'),
     ],
     order.delivery_address && ['delivery', +order.due_at, reached('delivered')],
@@ -109,20 +108,20 @@ function statusColumns(random, steps) {
   };
 }
 
-export function generateOrder(random, { shop, services, createdAt, now }) {
+export function generateOrder(random, { shop, services, createdAt, now, whenOpen }) {
   const { branch, crew, staff, customers } = shop;
   const customer = random.pick(customers);
   const clerk = random.pick(crew);
   const isPickup = random.chance(0.35);
   const isDelivery = random.chance(isPickup ? 0.9 : 0.2);
-  const journey = planJourney(random, createdAt, { isPickup, isDelivery });
+  const journey = planJourney(random, createdAt, { isPickup, isDelivery, whenOpen });
   const steps = journey.filter((step) => step.at <= now);
 
   const items = generateItems(random, services);
   const subtotal = items.reduce((sum, item) => sum + item.line_total, 0);
   const discount = random.chance(0.1) ? Math.round(subtotal / 10) : 0;
 
-  const hoursOn = (hours) => toTime((Math.ceil(createdAt / HOUR) + hours) * HOUR);
+  const hoursOn = (hours) => whenOpen((Math.ceil(createdAt / HOUR) + hours) * HOUR);
   const order = {
     id: randomUUID(),
     business_id: branch.business_id,
@@ -132,10 +131,10 @@ export function generateOrder(random, { shop, services, createdAt, now }) {
     created_by: clerk.id,
     type: isPickup ? 'pickup' : 'walkin',
     pickup_address: isPickup ? customer.addresses[0] : null,
-    pickup_window_start: isPickup ? hoursOn(5) : null,
-    pickup_window_end: isPickup ? hoursOn(8) : null,
+    pickup_window_start: isPickup ? toTime(hoursOn(6)) : null,
+    pickup_window_end: isPickup ? toTime(hoursOn(6) + 2 * HOUR) : null,
     delivery_address: isDelivery ? customer.addresses[0] : null,
-    due_at: hoursOn(random.pick([24, 48, 48, 48, 72, 72])),
+    due_at: toTime(hoursOn(random.pick([24, 48, 48, 48, 72, 72]))),
     subtotal,
     discount,
     total: subtotal - discount,
@@ -152,7 +151,7 @@ export function generateOrder(random, { shop, services, createdAt, now }) {
     orders: [{ ...order, paid: payments.length === 1 }],
     order_items: linked(items, { booked_at: order.cancelled_at ? null : order.created_at }),
     payments: linked(payments, { taken_by: clerk.id }),
-    tasks: linked(generateTasks(random, { order, journey, now, staff })),
+    tasks: linked(generateTasks(random, { order, journey, now, staff, hoursOn })),
     activity_events: linked(generateEvents(random, { order, steps, payments, clerk, crew })),
   };
 }

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { size } from '../theme';
+import { size, space } from '../theme';
 import FieldError from './forms/FieldError';
 import Input from './forms/Input';
 import Icon from './Icon';
@@ -39,7 +39,7 @@ export default function SearchBox({ search, label, error, ...props }) {
 }
 
 const styles = StyleSheet.create({
-  box: { justifyContent: 'center' },
+  box: { justifyContent: 'center', marginBottom: space.xs },
   input: { paddingLeft: 36, paddingRight: size.touch },
   glass: { position: 'absolute', left: 12, pointerEvents: 'none' },
   clear: { position: 'absolute', right: 0, alignItems: 'center' },

@@ -1,14 +1,16 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import CrashGuard from '../components/CrashGuard';
 import Icon from '../components/Icon';
 import { useProfile } from '../context/ProfileContext';
 import { useMyTasks } from '../hooks/useMyTasks';
-import { colors } from '../theme';
+import { colors, webFont } from '../theme';
 import { tabsFor } from './routes';
 
 const Tab = createBottomTabNavigator();
 const BAR_HEIGHT = 56;
+const FONT = { fontFamily: Platform.select({ web: webFont }), fontSize: 11 };
 
 export default function HomeTabNavigator() {
   const { user, manages } = useProfile();
@@ -24,7 +26,8 @@ export default function HomeTabNavigator() {
         headerShown: false,
         tabBarInactiveTintColor: colors.muted,
         tabBarStyle: { height: BAR_HEIGHT + bottom },
-        tabBarBadgeStyle: { backgroundColor: colors.primary },
+        tabBarLabelStyle: FONT,
+        tabBarBadgeStyle: { ...FONT, end: -10, backgroundColor: colors.primary },
       }}
     >
       {tabsFor(user.role).map(({ name, component, icon, title = name }) => (

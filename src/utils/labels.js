@@ -13,7 +13,7 @@ export const STATUSES = {
 export const TASK_KINDS = {
   pickup: { label: 'Pickup', icon: 'shopping-basket' },
   wash: { label: 'Wash', icon: 'tint' },
-  dryclean: { label: 'Dry-clean', icon: 'black-tie' },
+  dryclean: { label: 'Dry-clean', icon: 'flask' },
   iron: { label: 'Iron', icon: 'fire' },
   delivery: { label: 'Delivery', icon: 'truck' },
 };

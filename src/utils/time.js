@@ -38,6 +38,8 @@ export function createCalendar(timeZone) {
     show,
     daysAhead,
     when,
+    due: (time, now) =>
+      `Due ${daysAhead(time, now) in NEAR_DAYS ? when(time, now).toLowerCase() : when(time, now)}`,
     window(start, end, now) {
       const isOneDay = daysAhead(end, Date.parse(start)) === 0;
       return `${when(start, now)} – ${isOneDay ? show(end, 'HH:mm') : when(end, now)}`;

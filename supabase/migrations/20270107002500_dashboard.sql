@@ -58,7 +58,7 @@ begin
       from counts
       group by user_id
     )
-    select to_json(totals) from totals order by lower(name) nulls last, user_id
+    select to_json(totals) from totals order by user_id is null, overdue desc, lower(name), user_id
   );
 end;
 $$;

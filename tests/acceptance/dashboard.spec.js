@@ -37,7 +37,7 @@ test('the chart has words, shows a tapped value, and enlarges', async () => {
   const valueRow = card.getByRole('button', { name: /^\w{3} \d+ \w{3} \$/ });
   await expect(valueRow).toContainText('$35.00');
 
-  await chart.click({ position: { x: 60, y: 60 } });
+  await chart.locator('..').click({ position: { x: 60, y: 60 } });
   await expect(valueRow).toContainText('$0.00');
 
   await app.tap('About Revenue');

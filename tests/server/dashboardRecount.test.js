@@ -19,7 +19,7 @@ const TEAM = [
 
 async function loadRandom({ seed, now, ...plan }) {
   const usual = { name: 'Recount', branchCount: 3, customerCount: 30, team: TEAM };
-  const plans = [{ ...usual, orderCount: 700, days: 65, ...plan }];
+  const plans = [{ ...usual, orderCount: 700, days: 65, isAlwaysOpen: true, ...plan }];
   const [{ business, branches, users }] = await loadBusinesses(project, plans, { seed, now });
   const branchIds = branches.map(({ id }) => id);
   return { rows: await rowsOf(business), branchIds, owner: users[0], manager: users[1] };

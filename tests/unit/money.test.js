@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { amountAsTyped, createMoneyFormat, readMoney } from '../../src/utils/money';
 import { lineTotal } from '../../src/utils/quantity';
 import { forAll } from '../support/property';

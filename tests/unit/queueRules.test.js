@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { moveChange, noteChange, paymentChange, withPending } from '../../src/utils/changes';
 import { afterApplied, afterRefused, append, isWaiting } from '../../src/utils/queueRules';
 import { forAll } from '../support/property';

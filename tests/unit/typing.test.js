@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { readCode, readEmail, readName, readNewPassword } from '../../src/utils/fields';
 import { formatPhone, readPhone, splitNameAndPhone } from '../../src/utils/phone';
 import { nudgeQuantity, readQuantity } from '../../src/utils/quantity';

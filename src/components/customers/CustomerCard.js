@@ -48,7 +48,7 @@ export default function CustomerCard({ customer }) {
         />
       </Row>
       <Column gap="sm">
-        <Fact icon="mobile">{format.phone(customer.phone)}</Fact>
+        <Fact icon="phone">{format.phone(customer.phone)}</Fact>
         <Fact icon="envelope-o">{customer.email}</Fact>
         {customer.addresses.map((address, index) => (
           <Fact key={index} icon="map-marker">

@@ -1,18 +1,25 @@
 import { useProfile } from '../../context/ProfileContext';
 import { useOpenOrders } from '../../hooks/useOpenOrders';
+import { space } from '../../theme';
 import { formatHours } from '../../utils/format';
 import { PERIODS } from '../../utils/labels';
 import { formatAge } from '../../utils/time';
 import { revenueTrend, turnaroundTrend } from '../../utils/trends';
 import { Caption, Hint } from '../AppText';
 import { TouchableCard } from '../Card';
-import FitText from '../FitText';
+import FitText, { widthOfFigure } from '../FitText';
 import { TileGrid } from './Tile';
 import Trend from './Trend';
 
 function Headline({ label, figure, text, color, perRow, children }) {
   const openOrders = useOpenOrders();
-  const place = { flexGrow: 1, flexBasis: `${80 / perRow}%`, justifyContent: 'flex-start' };
+  const place = {
+    flexGrow: 1,
+    flexBasis: `${80 / perRow}%`,
+    justifyContent: 'flex-start',
+    // A long amount takes a row of its own before it would shrink past reading.
+    minWidth: widthOfFigure(String(text).length, 16) + 2 * space.lg,
+  };
   return (
     <TouchableCard style={place} onPress={() => openOrders(label, figure)}>
       <Hint>{label}</Hint>

@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { useProfile } from '../../context/ProfileContext';
 import { useOpenOrders } from '../../hooks/useOpenOrders';
+import { space } from '../../theme';
 import { plural } from '../../utils/format';
 import { METHODS, PERIODS } from '../../utils/labels';
 import { revenueTrend } from '../../utils/trends';
 import { Caption } from '../AppText';
 import Button from '../Button';
-import FitText from '../FitText';
+import FitText, { widthOfFigure } from '../FitText';
 import LinkRow from '../LinkRow';
 import Touchable from '../Touchable';
 import ExplainedCard from './ExplainedCard';
@@ -52,11 +53,13 @@ export default function RevenueCard({ dashboard, now }) {
           return (
             <Tile
               key={method}
-              basis={total.length > 10 ? '40%' : '28%'}
+              basis={widthOfFigure(total.length, 12) + space.lg}
               onPress={() => openOrders(`${label}, ${period.label}`, figure)}
             >
               <Caption>{label}</Caption>
-              <FitText size="body">{format.money(figure.value)}</FitText>
+              <FitText size="body" length={total.length}>
+                {format.money(figure.value)}
+              </FitText>
             </Tile>
           );
         })}

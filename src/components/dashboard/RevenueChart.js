@@ -1,4 +1,4 @@
-import { Platform, View } from 'react-native';
+import { Platform, Pressable, StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-chart-kit/v2';
 import { useWidth } from '../../hooks/useWidth';
 import { colors, webFont } from '../../theme';
@@ -13,6 +13,17 @@ const THEME = {
   series: [colors.primary],
   typography: { fontFamily: Platform.select({ web: webFont }), axisLabelSize: 12 },
 };
+
+// The library takes a tap only on a bar itself, which on a quiet day is too small for a thumb.
+function TapColumns({ bars, onSelect }) {
+  return (
+    <View aria-hidden style={[StyleSheet.absoluteFill, styles.columns]}>
+      {bars.map(({ key }, index) => (
+        <Pressable key={key} tabIndex={-1} style={styles.column} onPress={() => onSelect(index)} />
+      ))}
+    </View>
+  );
+}
 
 export default function RevenueChart({ bars, selected, onSelect, height }) {
   const [width, onLayout] = useWidth();
@@ -29,17 +40,24 @@ export default function RevenueChart({ bars, selected, onSelect, height }) {
           height={height}
           theme={THEME}
           barRadius={4}
+          barWidthRatio={0.9}
+          yDomain={{ includeZero: true }}
           showYAxisLabels={false}
           showHorizontalGridLines={false}
           formatXLabel={(key) => bars.find((bar) => bar.key === key).tick}
           formatYLabel={() => ''}
-          interaction={{ mode: 'tap', onSelect: ({ dataIndex }) => onSelect(dataIndex) }}
           selectedBar={{ dataIndex: selected, seriesKey: 'value' }}
           selectionAnimation={false}
           tooltip={false}
           accessibilityLabel={`Revenue chart: ${inWords}`}
         />
       )}
+      <TapColumns bars={bars} onSelect={onSelect} />
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row', paddingLeft: 10, paddingRight: 14 },
+  column: { flex: 1 },
+});

@@ -1,8 +1,8 @@
-import { View } from 'react-native';
 import { useProfile } from '../../context/ProfileContext';
 import { useOpenOrders } from '../../hooks/useOpenOrders';
 import { PERIODS } from '../../utils/labels';
 import { Hint } from '../AppText';
+import { Column } from '../Layout';
 import Touchable from '../Touchable';
 import BarRow from './BarRow';
 import ExplainedCard from './ExplainedCard';
@@ -16,7 +16,7 @@ export default function TopServicesCard({ dashboard: { top_services: services, p
       title="Top services"
       explanation="Line totals, before discount, of the uncancelled orders created in the period."
     >
-      <View>
+      <Column>
         {services.length === 0 && <Hint>Nothing was booked in this period.</Hint>}
         {services.map((service) => (
           <Touchable
@@ -31,7 +31,7 @@ export default function TopServicesCard({ dashboard: { top_services: services, p
             />
           </Touchable>
         ))}
-      </View>
+      </Column>
     </ExplainedCard>
   );
 }

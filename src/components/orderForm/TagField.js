@@ -1,6 +1,6 @@
 import { CameraView } from 'expo-camera';
 import { useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { usePhotoChooser } from '../../hooks/usePhotoChooser';
 import { askForTagCamera, takeFromPreview } from '../../services/photoPicker';
@@ -22,13 +22,15 @@ function TagCameraModal({ onTaken, onFailure, onClose }) {
   }
   return (
     <Dialog title="Photograph the tag" onClose={onClose}>
-      <CameraView
-        ref={camera}
-        facing="back"
-        style={styles.preview}
-        onCameraReady={() => setReady(true)}
-        onMountError={onFailure}
-      />
+      <View style={styles.preview}>
+        <CameraView
+          ref={camera}
+          facing="back"
+          style={StyleSheet.absoluteFill}
+          onCameraReady={() => setReady(true)}
+          onMountError={onFailure}
+        />
+      </View>
       <ActionButton label="Take photo" kind="primary" disabled={!isReady} onPress={take} />
       <Button label="Go back" kind="link" onPress={onClose} />
     </Dialog>

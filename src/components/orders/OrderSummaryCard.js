@@ -46,12 +46,12 @@ export default function OrderSummaryCard({ order, now }) {
         <Row>
           <Column fill>
             <Fact icon="clock-o" color={isLate ? 'danger' : undefined}>
-              Due {calendar.when(order.due_at, now)}
+              {calendar.due(order.due_at, now)}
             </Fact>
           </Column>
           {isLate && <OverdueBadge />}
         </Row>
-        <Fact icon="mobile">{customer && format.phone(customer.phone)}</Fact>
+        <Fact icon="phone">{customer && format.phone(customer.phone)}</Fact>
         <Fact icon="shopping-basket">
           {pickup_address && `Collect from ${pickup_address}\n${pickupWindow}`}
         </Fact>

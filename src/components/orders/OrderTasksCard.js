@@ -33,7 +33,7 @@ export default function OrderTasksCard({ order, now }) {
                 <AppText>
                   {joinWithDots(TASK_KINDS[task.kind].label, task.assignee_name ?? 'Unassigned')}
                 </AppText>
-                <Hint>Due {calendar.when(task.due_at, now)}</Hint>
+                <Hint>{calendar.due(task.due_at, now)}</Hint>
               </Column>
               <TaskBadges task={task} now={now} />
               {canChange && <Icon name="angle-right" size={20} />}

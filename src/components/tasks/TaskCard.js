@@ -55,7 +55,7 @@ export default function TaskCard({ order, task, now }) {
           <Fact icon="calendar-o">
             {hasWindow && calendar.window(order.pickup_window_start, order.pickup_window_end, now)}
           </Fact>
-          <Fact icon="clock-o">Due {calendar.when(task.due_at, now)}</Fact>
+          <Fact icon="clock-o">{calendar.due(task.due_at, now)}</Fact>
           <Fact icon="sticky-note-o">{joinWithDots(order.notes, order.customer.notes)}</Fact>
         </Column>
       </Touchable>
