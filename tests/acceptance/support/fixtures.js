@@ -22,6 +22,7 @@ function watchForFaults(page, faults) {
 }
 
 export const test = base.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright needs a pattern here, even an empty one.
   laundry: async ({}, provide) => provide(await openLaundry()),
 
   /** Opens the app on a new phone. A console error or a call to another host fails the test. */
