@@ -1,4 +1,4 @@
-import { FlatList } from 'react-native';
+import { FlatList, ScrollView } from 'react-native';
 import Button from './Button';
 import { scrollingProps } from './Page';
 import QueryState, { dataToShow } from './QueryState';
@@ -9,6 +9,13 @@ function NextPage({ query }) {
   return query.hasNextPage ? <Button label="Show more" onPress={query.fetchNextPage} /> : null;
 }
 
+// On the web a scroll's last event comes 100 ms late. If a tap has hidden the list by then, the
+// event reads as the top, and the list would come back blank.
+function renderScrollView({ onScroll, ...props }) {
+  const whileShown = (event) => event.nativeEvent.layoutMeasurement.height > 0 && onScroll(event);
+  return <ScrollView {...props} onScroll={whileShown} />;
+}
+
 /** A query's rows, paged if the query is. */
 export default function List({ query, renderRow, header, empty }) {
   return (
@@ -16,6 +23,7 @@ export default function List({ query, renderRow, header, empty }) {
       {...scrollingProps(query)}
       data={dataToShow(query)}
       renderItem={({ item }) => renderRow(item)}
+      renderScrollComponent={renderScrollView}
       ListHeaderComponent={header}
       ListEmptyComponent={<QueryState query={query}>{() => empty}</QueryState>}
       ListFooterComponent={<NextPage query={query} />}

@@ -95,7 +95,11 @@ test("a list pages, and reload and the browser's Back keep their place", async (
     await expect(lastRow).toBeInViewport({ timeout: 200 });
   }).toPass();
 
-  await lastRow.click();
+  // The tap lands while the list is still moving.
+  await lastRow.evaluate((row) => {
+    document.addEventListener('scroll', () => row.click(), { capture: true, once: true });
+  });
+  await app.page.mouse.wheel(0, -10);
   await app.sees('Timeline');
   await app.page.goBack();
   await expect(lastRow).toBeInViewport();
