@@ -44,7 +44,12 @@ async function waitUntil(isReady, what) {
 
 async function startSupabase() {
   await supabase(['start']);
-  await waitUntil(() => answers('/functions/v1/live-updates', 'OPTIONS'), 'The Edge Functions');
+  const preflight = { method: 'OPTIONS' };
+  await waitUntil(() => answers('/functions/v1/live-updates', preflight), 'The Edge Functions');
+
+  // The first read finishes setting up, and requests that arrive beside it can fail.
+  const headers = { apikey: (await readStatus()).SECRET_KEY };
+  await waitUntil(() => answers('/rest/v1/businesses?limit=1', { headers }), 'The data API');
 }
 
 async function migrate(state) {

@@ -24,8 +24,8 @@ export async function readStatus() {
 }
 
 // `status` can succeed while everything is stopped, so health is asked over HTTP.
-export function answers(route, method = 'GET') {
-  return fetch(`http://127.0.0.1:${SUPABASE_PORT}${route}`, { method }).then(
+export function answers(route, request) {
+  return fetch(`http://127.0.0.1:${SUPABASE_PORT}${route}`, request).then(
     (response) => response.status < 500,
     () => false,
   );
