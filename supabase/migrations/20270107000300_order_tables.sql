@@ -28,6 +28,20 @@ language sql
 immutable
 return p_status in ('open', 'in_progress');
 
+-- Seconds spent in each status, in the enum's order, and null for one that was never left.
+-- An order that was stepped back adds up its stays.
+create function private.seconds_by_status(p_history public.order_status[], p_times timestamptz[])
+returns float8[]
+language sql
+immutable
+return array(
+  select (
+    select sum(date_part('epoch', p_times[step + 1] - p_times[step]))
+    from unnest(array_positions(p_history, status)) step
+  )
+  from unnest(enum_range(null::public.order_status)) status
+);
+
 create table public.orders (
   id uuid primary key default gen_random_uuid(),
   business_id uuid not null,
@@ -60,9 +74,11 @@ create table public.orders (
   -- Every status it entered and when, kept here so the dashboard need not read the events.
   status_history public.order_status[] not null default '{}',
   status_times timestamptz[] not null default '{}',
+  status_seconds float8[]
+    generated always as (private.seconds_by_status(status_history, status_times)) stored,
   check (discount between 0 and subtotal and total = subtotal - discount),
   unique (number, business_id),
-  unique (id, branch_id, business_id),
+  unique (id, branch_id, business_id) include (due_at),
   foreign key (business_id, branch_id) references public.branches (business_id, id),
   foreign key (business_id, customer_id) references public.customers (business_id, id),
   foreign key (business_id, created_by) references public.users (business_id, id)
@@ -84,7 +100,7 @@ create index orders_unpaid on public.orders (branch_id)
   include (status, total, due_at, id)
   where private.is_unpaid(status, paid);
 create index orders_delivered on public.orders (branch_id, delivered_at)
-  include (created_at, ready_at, due_at, id)
+  include (created_at, ready_at, due_at, id, status_seconds)
   where delivered_at is not null;
 create index orders_cancelled on public.orders (branch_id, cancelled_at)
   include (due_at, id)

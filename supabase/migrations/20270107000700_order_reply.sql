@@ -28,8 +28,9 @@ as $$
 declare
   v_order public.orders := private.visible_order(p_caller, p_order_id);
   v_path public.order_status[] := private.status_path(v_order);
+  v_dashboard_columns constant text[] := '{status_history, status_times, status_seconds}';
 begin
-  return to_jsonb(v_order) - '{status_history,status_times}'::text[] || jsonb_build_object(
+  return to_jsonb(v_order) - v_dashboard_columns || jsonb_build_object(
     'path', v_path,
     'moves', (
       select jsonb_object_agg(status, private.moves_from(v_order, status, p_caller.role))

@@ -9,11 +9,12 @@ language plpgsql
 stable
 as $$
 declare
+  v_search text := private.optional_text(p_search, 80, 'search', 'search');
   v_term private.search_term;
   v_number text;
   v_digits text;
 begin
-  v_term.folded := nullif(private.fold(private.optional_text(p_search, 80, 'search', 'search')), '');
+  v_term.folded := nullif(private.fold(v_search), '');
   v_term.name_pattern := '%' || regexp_replace(v_term.folded, '([\\%_])', '\\\1', 'g') || '%';
 
   v_number := coalesce(p_phone, replace(v_term.folded, '(0)', ''));
@@ -82,5 +83,33 @@ begin
     where number = any (v_numbers) and array_position(p_branch_ids, branch_id) is not null
     order by number
   );
+end;
+$$;
+
+-- What a search asks of order `o`, given the term ($5) and the customers who match it ($6).
+create function private.search_condition(
+  p_branch_ids uuid[],
+  p_term private.search_term,
+  p_customer_ids uuid[]
+)
+returns text
+language plpgsql
+stable
+as $$
+declare
+  v_by_tag constant text := 'o.tag_code is not null and private.fold(o.tag_code) = ($5).folded';
+  v_by_customer text := case
+    when p_customer_ids is null then
+      '(select private.customer_matches(c, $5) from public.customers c where c.id = o.customer_id)'
+    else 'o.customer_id = any ($6)'
+  end;
+begin
+  -- Tags are left out unless one matches, so that an index alone can answer.
+  perform 1
+  from public.orders
+  where tag_code is not null and private.fold(tag_code) = p_term.folded
+    and branch_id = any (p_branch_ids);
+
+  return case when found then format('(%s or %s)', v_by_customer, v_by_tag) else v_by_customer end;
 end;
 $$;

@@ -51,9 +51,20 @@ return array_remove(
   null
 );
 
+-- The condition that order `o` has one of these rows: asked of each order in turn, or answered by
+-- gathering all such rows first.
+create function private.has_row(p_in_turn boolean, p_rows text)
+returns text
+language sql
+immutable
+return case
+  when p_in_turn then 'exists (select from ' || p_rows || ' and order_id = o.id offset 0)'
+  else 'o.id = any (array(select order_id from ' || p_rows || '))'
+end;
+
 -- The conditions that an index answers with few rows, as fixed SQL over the filter ($1) and the
 -- branch ids ($2). No caller's text ever becomes SQL.
-create function private.narrowing_conditions(p_filter private.order_filter)
+create function private.narrowing_conditions(p_filter private.order_filter, p_in_turn boolean)
 returns text[]
 language sql
 immutable
@@ -75,32 +86,26 @@ return array_remove(
     case when (p_filter).concern is not null then
       'private.is_open(o.status) and ($1).concern = any (private.concerns(o, now()))'
     end,
-    case when (p_filter).booked_from is not null then
-      'o.id = any (array(
-        select i.order_id
-        from public.order_items i
-        where i.branch_id = any ($2)
-          and i.booked_at >= ($1).booked_from
-          and (($1).service_id is null or i.service_id = ($1).service_id)
-      ))'
-    end,
-    case when (p_filter).paid_from is not null then
-      'o.id = any (array(
-        select p.order_id
-        from public.payments p
-        where p.branch_id = any ($2)
-          and p.created_at >= ($1).paid_from
-          and (($1).paid_before is null or p.created_at < ($1).paid_before)
-          and (($1).method is null or p.method = ($1).method)
-      ))'
-    end,
-    case when (p_filter).assignee_id is not null or (p_filter).unassigned then
-      'o.id = any (array(
-        select t.order_id
-        from private.unfinished_tasks t
-        where t.branch_id = any ($2) and t.holder_id is not distinct from ($1).assignee_id
-      ))'
-    end
+    case when (p_filter).booked_from is not null then private.has_row(
+      p_in_turn,
+      'public.order_items i
+      where i.branch_id = any ($2)
+        and i.booked_at >= ($1).booked_from
+        and (($1).service_id is null or i.service_id = ($1).service_id)'
+    ) end,
+    case when (p_filter).paid_from is not null then private.has_row(
+      p_in_turn,
+      'public.payments p
+      where p.branch_id = any ($2)
+        and p.created_at >= ($1).paid_from
+        and (($1).paid_before is null or p.created_at < ($1).paid_before)
+        and (($1).method is null or p.method = ($1).method)'
+    ) end,
+    case when (p_filter).assignee_id is not null or (p_filter).unassigned then private.has_row(
+      p_in_turn,
+      'private.unfinished_tasks t
+      where t.branch_id = any ($2) and t.holder_id is not distinct from ($1).assignee_id'
+    ) end
   ],
   null
 );
@@ -133,7 +138,7 @@ begin
       'select array(select o.id from public.orders o where %s order by o.number)',
       array_to_string(
         array['o.id = any ($3)', '(($1).status is null or o.status = ($1).status)']
-          || private.narrowing_conditions(p_filter),
+          || private.narrowing_conditions(p_filter, true),
         ' and '
       )
     )

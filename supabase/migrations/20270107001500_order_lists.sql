@@ -6,52 +6,73 @@ language sql
 immutable
 return 30;
 
--- The query for one page of ids and one more. Beyond $1 and $2 it takes the business ($3), the
--- last order of the page before ($4), the search term ($5), the customers who match it ($6) and
--- the orders to leave out ($7).
+-- walk: test orders by due time until the page is full. short_walk: the same, but give up early.
+-- gather: find all that match, then sort them.
+create type private.page_plan as enum ('walk', 'short_walk', 'gather');
+
+-- The plans to try in turn, until one fills the page.
+create function private.page_plans(p_filter private.order_filter, p_few_customers boolean)
+returns private.page_plan[]
+language plpgsql
+stable
+as $$
+declare
+  v_since timestamptz := least(p_filter.paid_from, p_filter.booked_from, p_filter.delivered_from);
+begin
+  return case
+    when p_few_customers then '{gather}'
+    when private.narrowing_conditions(p_filter, false) = '{}' then '{walk}'
+    -- A week or month that runs up to now holds most of the latest orders.
+    when p_filter.latest_first and p_filter.paid_before is null and now() - v_since > '2 days'
+      then '{short_walk, gather}'
+    else '{gather}'
+  end;
+end;
+$$;
+
+-- The query for one page of ids and one more. Beyond the conditions' parameters it takes the
+-- business ($3), the last order of the page before ($4) and the orders to leave out ($7).
 create function private.order_page_query(
+  p_plan private.page_plan,
   p_filter private.order_filter,
   p_one_branch boolean,
-  p_searching boolean,
-  p_few_customers boolean
+  p_search_condition text
 )
 returns text
 language plpgsql
 immutable
 as $$
 declare
-  v_conditions text[] := private.narrowing_conditions(p_filter);
-  v_narrow boolean := v_conditions <> '{}' or p_few_customers;
-  v_tagged constant text := '(o.tag_code is not null and private.fold(o.tag_code) = ($5).folded)';
+  v_order text := case when p_filter.latest_first then 'due_at desc, id desc' else 'due_at, id' end;
+  v_after text := format(
+    '(($4).id is null or (due_at, id) %s (($4).due_at, ($4).id))',
+    case when p_filter.latest_first then '<' else '>' end
+  );
+  v_scope text := case
+    when p_one_branch then 'o.branch_id = $2[1]'
+    when p_plan = 'gather' then 'o.branch_id = any ($2)'
+    else 'o.business_id = $3 and o.branch_id = any ($2)'
+  end;
+  v_matches text := array_to_string(
+    private.narrowing_conditions(p_filter, p_plan <> 'gather') || array[
+      case when p_filter.status = 'delivered' then 'o.status = ($1).status' end,
+      p_search_condition,
+      'o.id <> all ($7)'
+    ],
+    ' and '
+  );
 begin
-  v_conditions := v_conditions || array[
-    case when p_one_branch then 'o.branch_id = $2[1]' else 'o.branch_id = any ($2)' end,
-    case when not v_narrow and not p_one_branch then 'o.business_id = $3' end,
-    case when p_filter.status = 'delivered' then 'o.status = ($1).status' end,
-    case
-      when p_few_customers then format('(o.customer_id = any ($6) or %s)', v_tagged)
-      when p_searching then format(
-        '((select private.customer_matches(c, $5) from public.customers c where c.id = o.customer_id)
-          or %s)',
-        v_tagged
-      )
-    end
-  ];
-
-  -- `offset 0` makes Postgres gather a narrow list's rows before sorting them. Left alone it may
-  -- walk years of orders by due time to find today's.
+  -- `offset 0` holds Postgres to gathering. Left alone it may walk years of orders to find today's.
   return format(
-    'select array(
-      select id
-      from (select o.id, o.due_at from public.orders o where %1$s %2$s) matches
-      where (($4).id is null or (due_at, id) %3$s (($4).due_at, ($4).id)) and id <> all ($7)
-      order by due_at %4$s, id %4$s
-      limit private.page_size() + 1
-    )',
-    array_to_string(v_conditions, ' and '),
-    case when v_narrow then 'offset 0' end,
-    case when p_filter.latest_first then '<' else '>' end,
-    case when p_filter.latest_first then 'desc' else 'asc' end
+    'select array(select id from ' || case p_plan
+      when 'walk' then
+        'public.orders o where %1$s and %2$s and %3$s'
+      when 'short_walk' then
+        '(select * from public.orders o where %1$s and %2$s order by %4$s limit 1000) o where %3$s'
+      when 'gather' then
+        '(select id, due_at from public.orders o where %1$s and %3$s offset 0) o where %2$s'
+    end || ' order by %4$s limit private.page_size() + 1)',
+    v_scope, v_after, v_matches, v_order
   );
 end;
 $$;
@@ -108,18 +129,24 @@ declare
   v_size constant integer := private.page_size();
   v_customer_ids uuid[];
   v_numbered uuid[] := '{}';
+  v_search_condition text;
+  v_plan private.page_plan;
   v_ids uuid[];
 begin
   if v_term.folded is not null then
     v_customer_ids := private.few_matching_customers(v_caller.business_id, v_term);
     v_numbered := private.orders_numbered(v_branch_ids, v_term);
+    v_search_condition := private.search_condition(v_branch_ids, v_term, v_customer_ids);
   end if;
 
-  execute private.order_page_query(
-    v_filter, cardinality(v_branch_ids) = 1, v_term.folded is not null, v_customer_ids is not null
-  )
-  into v_ids
-  using v_filter, v_branch_ids, v_caller.business_id, v_after, v_term, v_customer_ids, v_numbered;
+  foreach v_plan in array private.page_plans(v_filter, v_customer_ids is not null) loop
+    execute private.order_page_query(
+      v_plan, v_filter, cardinality(v_branch_ids) = 1, v_search_condition
+    )
+    into v_ids
+    using v_filter, v_branch_ids, v_caller.business_id, v_after, v_term, v_customer_ids, v_numbered;
+    exit when cardinality(v_ids) > v_size;
+  end loop;
 
   return json_build_object(
     -- An order asked for by number leads the first page, ahead of phones that end the same way.

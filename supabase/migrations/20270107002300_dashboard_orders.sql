@@ -90,6 +90,7 @@ begin
 end;
 $$;
 
+-- sum() / count() of intervals is quicker than their avg().
 create function private.turnaround_figures(p_scope private.dashboard_scope)
 returns jsonb
 language plpgsql
@@ -103,14 +104,14 @@ declare
   v_ready_share numeric;
 begin
   select
-    private.hours(avg(delivered_at - created_at)),
+    private.hours(sum(delivered_at - created_at) / count(*)),
     round(count(*) filter (where ready_at <= due_at) / nullif(count(*), 0)::numeric, 4)
   into v_hours, v_ready_share
   from public.orders
   where branch_id = any (p_scope.branch_ids)
     and delivered_at >= v_period.starts and delivered_at < p_scope.tomorrow;
 
-  select private.hours(avg(delivered_at - created_at)) into v_hours_before
+  select private.hours(sum(delivered_at - created_at) / count(*)) into v_hours_before
   from public.orders
   where branch_id = any (p_scope.branch_ids)
     and delivered_at >= v_period.before_starts and delivered_at < v_period.before_ends;
@@ -124,34 +125,26 @@ begin
 end;
 $$;
 
--- An order that was stepped back adds up its stays in a status, and counts there once.
 create function private.status_hours(p_scope private.dashboard_scope)
 returns jsonb
 language plpgsql
 stable
 as $$
+declare
+  -- Subscripts are several times faster here than unnesting each order's array.
+  v_averages float8[] := (
+    select array[
+      avg(status_seconds[1]), avg(status_seconds[2]), avg(status_seconds[3]),
+      avg(status_seconds[4]), avg(status_seconds[5])
+    ]
+    from public.orders
+    where branch_id = any (p_scope.branch_ids)
+      and delivered_at >= (p_scope.period).starts and delivered_at < p_scope.tomorrow
+  );
 begin
   return (
-    with stays as (
-      select
-        status_history,
-        generate_series(1, cardinality(status_history)) as step,
-        unnest(status_history) as status,
-        unnest(status_times[2:]) - unnest(status_times) as stay
-      from public.orders
-      where branch_id = any (p_scope.branch_ids)
-        and delivered_at >= (p_scope.period).starts and delivered_at < p_scope.tomorrow
-    ),
-    averages as (
-      select
-        status,
-        sum(stay) / count(*) filter (where array_position(status_history, status) = step) as stay
-      from stays
-      group by status
-    )
-    select jsonb_object_agg(status, private.hours(stay))
-    from unnest(enum_range(null::public.order_status)) status
-    left join averages using (status)
+    select jsonb_object_agg(status, private.hours(make_interval(secs => seconds)))
+    from unnest(enum_range(null::public.order_status), v_averages) average (status, seconds)
     where private.is_open(status)
   );
 end;

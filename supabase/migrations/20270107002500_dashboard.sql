@@ -86,7 +86,7 @@ begin
       where o.branch_id = b.id and private.is_open(o.status)
     ) work
     cross join lateral (
-      select private.hours(avg(delivered_at - created_at)) as hours
+      select private.hours(sum(delivered_at - created_at) / count(*)) as hours
       from public.orders
       where branch_id = b.id and delivered_at >= v_start and delivered_at < p_scope.tomorrow
     ) speed

@@ -124,15 +124,19 @@ describe('through the API', () => {
       ...dashboard.top_services.map((shown, index) => [shown, topServices[index]]),
       ...dashboard.staff.map((shown) => [shown, workOf(shown)]),
     ]) {
-      const listed = (await people[role].list(filter)).map(({ id }) => id);
-      expect([filter, listed.sort()]).toEqual([filter, [...new Set(orderIds)].sort()]);
+      const list = async (latest_first) =>
+        (await people[role].list({ ...filter, latest_first })).map(({ id }) => id);
+      const listed = await list(false);
+      expect([filter, listed.toSorted()]).toEqual([filter, [...new Set(orderIds)].sort()]);
+      expect([filter, await list(true)]).toEqual([filter, listed.toReversed()]);
     }
   }
 
   test.each([
     ['owner', 'today', undefined],
     ['manager', '7d', undefined],
-    ['owner', '30d', 2],
+    ['owner', '7d', 2],
+    ['owner', '30d', undefined],
   ])("every figure's filter lists its orders once each, as %s for %s", (role, period, branch) =>
     // A second try, because an order may turn overdue between the recount and its list.
     eventually(() => followEveryFilter(role, period, loaded.branchIds[branch]), 1),
