@@ -5,7 +5,7 @@ export const project = openLocalProject(stack);
 
 export const sql = async (text, ...values) => (await project.db.query(text, values)).rows;
 
-export async function businessTables() {
+async function businessTables() {
   const tables = await sql(
     `select table_name from information_schema.columns
      where table_schema = 'public' and column_name = 'business_id'`,
