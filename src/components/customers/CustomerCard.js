@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useProfile } from '../../context/ProfileContext';
 import { useSaveCustomer } from '../../hooks/useCustomers';
 import { useDeleteCustomer } from '../../hooks/useDeleteCustomer';
-import { callPhone } from '../../services/otherApps';
 import ActionButton from '../ActionButton';
 import AppText from '../AppText';
 import Badge from '../Badge';
 import Button from '../Button';
+import CallButton from '../CallButton';
 import Card from '../Card';
 import Fact from '../Fact';
 import { Column, Row } from '../Layout';
@@ -40,12 +40,7 @@ export default function CustomerCard({ customer }) {
           {customer.name}
         </AppText>
         {customer.archived && <Badge label="Archived" />}
-        <ActionButton
-          kind="link"
-          icon="phone"
-          aria-label="Call"
-          onPress={() => callPhone(customer.phone)}
-        />
+        <CallButton phone={customer.phone} />
       </Row>
       <Column gap="sm">
         <Fact icon="phone">{format.phone(customer.phone)}</Fact>

@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useProfile } from '../../context/ProfileContext';
-import { callPhone } from '../../services/otherApps';
 import { joinWithDots } from '../../utils/format';
 import { ORDER_TYPES } from '../../utils/labels';
 import { customerName, isOverdue } from '../../utils/orders';
-import ActionButton from '../ActionButton';
 import AppText, { Hint } from '../AppText';
 import { OverdueBadge, PendingBadge } from '../Badge';
+import CallButton from '../CallButton';
 import Card from '../Card';
 import Fact from '../Fact';
 import { Column, Row } from '../Layout';
@@ -33,14 +32,7 @@ export default function OrderSummaryCard({ order, now }) {
           <Hint>{joinWithDots(branchName(order.branch_id), ORDER_TYPES[order.type].label)}</Hint>
         </Touchable>
         {order.isPending && <PendingBadge />}
-        {customer && (
-          <ActionButton
-            kind="link"
-            icon="phone"
-            aria-label="Call"
-            onPress={() => callPhone(customer.phone)}
-          />
-        )}
+        {customer && <CallButton phone={customer.phone} />}
       </Row>
       <Column gap="sm">
         <Row>
