@@ -1,6 +1,9 @@
 const { version } = require('./package.json');
 const { readAppSettings } = require('./scripts/appSettings.mjs');
 
+// The Edge Functions' index.ts files would make Expo set the project up for TypeScript.
+process.env.EXPO_NO_TYPESCRIPT_SETUP = '1';
+
 const BLUE = '#006BE0';
 const CAMERA_WORDING = 'Hamperline uses the camera to photograph tags, pickups and deliveries.';
 

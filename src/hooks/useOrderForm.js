@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { v4 as uuid } from 'uuid';
+import { useNotices } from '../context/NoticeContext';
 import { useProfile } from '../context/ProfileContext';
 import { cacheOwnChange } from '../services/orderCache';
 import { saveOrder } from '../services/orderService';
@@ -9,6 +10,16 @@ import { readOrderDraft } from '../utils/orderInput';
 import { useEnqueue } from './useEnqueue';
 import { useNewId } from './useNewId';
 import { useScreenForm } from './useScreenForm';
+
+const MAY_BE_SAVED = 'It may already be saved, so check Orders before you enter it again.';
+
+const UNCONFIRMED_DRAFT = {
+  title: 'Your last order may not be saved',
+  message: 'It is still on this form. Saving it again will not make a second one.',
+  action: 'Start a different order',
+  kind: 'danger',
+  dismissLabel: 'Carry on with it',
+};
 
 /**
  * Every try at one save shares a change id. If an earlier try got through unseen, the server
@@ -24,6 +35,22 @@ async function saveOnce(attempt, input, remember) {
 
   const editVersion = attempt.orderId ? attempt.editVersion + 1 : 0;
   return saveOnce({ changeId: uuid(), orderId: order.id, editVersion }, input, remember);
+}
+
+function useKeptDraft({ reset, subscribe }, keeper) {
+  const { confirm } = useNotices();
+
+  useEffect(() => {
+    if (!keeper) return undefined;
+    const { kept, keep } = keeper;
+    if (kept) reset(kept, { keepDefaultValues: true });
+
+    // Typing the next customer over such a draft would change the order that it had made.
+    if (kept?.attempt.mayBeSaved) {
+      confirm(UNCONFIRMED_DRAFT).then((startsAnew) => startsAnew && reset());
+    }
+    return subscribe({ formState: { values: true }, callback: ({ values }) => keep(values) });
+  }, [confirm, keeper, reset, subscribe]);
 }
 
 /** Edits `order` if there is one. `keeper` holds a new order's draft through a restart. */
@@ -49,17 +76,9 @@ export function useOrderForm({ draft, order, keeper, onSaved }) {
       return saved;
     },
     onSaved,
+    discardWarning: (typed) => typed.attempt.mayBeSaved && MAY_BE_SAVED,
   });
-
-  const { reset, subscribe } = form;
-  useEffect(() => {
-    if (!keeper) return undefined;
-    if (keeper.kept) reset(keeper.kept, { keepDefaultValues: true });
-    return subscribe({
-      formState: { values: true },
-      callback: ({ values }) => keeper.keep(values),
-    });
-  }, [keeper, reset, subscribe]);
+  useKeptDraft(form, keeper);
 
   // Prices may have changed since the profile was last read.
   useEffect(() => {

@@ -5,14 +5,13 @@ import { useCheckedForm } from './useCheckedForm';
 
 const DISCARD = {
   title: 'Discard what you typed?',
-  message: 'It has not been saved.',
   action: 'Discard',
   kind: 'danger',
   dismissLabel: 'Keep editing',
 };
 
 /** A form that fills a screen: it asks before its input is thrown away, and leaves once saved. */
-export function useScreenForm({ save, onSaved, ...options }) {
+export function useScreenForm({ save, onSaved, discardWarning, ...options }) {
   const navigation = useNavigation();
   const { confirm } = useNotices();
   const mayLeave = useRef(false);
@@ -33,7 +32,10 @@ export function useScreenForm({ save, onSaved, ...options }) {
   });
 
   usePreventRemove(form.isDirty, async ({ data }) => {
-    if (mayLeave.current || (await confirm(DISCARD))) navigation.dispatch(data.action);
+    const message = discardWarning?.(form.getValues()) || 'It has not been saved.';
+    if (mayLeave.current || (await confirm({ ...DISCARD, message }))) {
+      navigation.dispatch(data.action);
+    }
   });
 
   return { ...form, leave };

@@ -2,9 +2,9 @@ import { AppError } from '../utils/errors';
 import { MINUTE } from '../utils/time';
 import { createTurns } from '../utils/turns';
 import { callDatabase } from './api';
-import { callAuth, TOO_MANY_TRIES } from './authErrors';
+import { callAuth, DEACTIVATED, TOO_MANY_TRIES } from './authErrors';
 import { watchReadiness } from './connection';
-import { unregisterThisDevice } from './pushService';
+import { giveUpLeftoverToken, unregisterThisDevice } from './pushService';
 import { closeSession, expireSession, openSession, restoreSession, session } from './session';
 import { supabase } from './supabase';
 import { withTimeLimit } from './timeLimit';
@@ -29,14 +29,16 @@ function setPasswordOnce(password) {
 }
 
 export function startAuth() {
-  restoreSession().then(() => session.get().status === 'signedOut' && dropTokens());
+  const isSignedOut = () => session.get().status === 'signedOut';
+  restoreSession().then(() => isSignedOut() && Promise.all([dropTokens(), giveUpLeftoverToken()]));
 
   const { data } = supabase.auth.onAuthStateChange((event) => {
     if (event === 'SIGNED_OUT') expireSession();
   });
-  const stopWatching = watchReadiness((isReady) =>
-    isReady ? supabase.auth.startAutoRefresh() : supabase.auth.stopAutoRefresh(),
-  );
+  const stopWatching = watchReadiness((isReady) => {
+    if (isReady && isSignedOut()) giveUpLeftoverToken();
+    return isReady ? supabase.auth.startAutoRefresh() : supabase.auth.stopAutoRefresh();
+  });
 
   return () => {
     data.subscription.unsubscribe();
@@ -46,8 +48,13 @@ export function startAuth() {
 }
 
 export async function signIn(email, password) {
-  const { user } = await checkPassword(email, password);
-  await openSession(user);
+  try {
+    await openSession((await checkPassword(email, password)).user);
+  } catch (error) {
+    if (error.code !== 'user_banned' || email !== session.get().account?.email) throw error;
+    // A ban first shows as an expired session, which had kept this user's cache.
+    await signOut(DEACTIVATED);
+  }
 }
 
 export async function signOut(notice) {

@@ -5,9 +5,15 @@ import { uploadPhoto } from './photoService';
 import { isActiveAccount } from './session';
 
 const CALLS = {
-  move: ({ orderId, statusVersion, status, reason }) => [
+  move: ({ orderId, statusVersion, status, reason, paid }) => [
     'move_order',
-    { p_order_id: orderId, p_status_version: statusVersion, p_status: status, p_reason: reason },
+    {
+      p_order_id: orderId,
+      p_status_version: statusVersion,
+      p_status: status,
+      p_reason: reason,
+      p_paid: paid,
+    },
   ],
   payment: ({ orderId, total, method }) => [
     'mark_order_paid',

@@ -22,8 +22,8 @@ export async function deviceToken() {
   return isAllowed ? Notifications.getDevicePushTokenAsync() : null;
 }
 
-export const forgetDeviceToken = () =>
-  Notifications.unregisterForNotificationsAsync().catch(() => {});
+/** On Android this needs a connection. */
+export const forgetDeviceToken = () => Notifications.unregisterForNotificationsAsync();
 
 /** Includes the tap that launched the app. */
 export function watchNotificationTaps(listener) {

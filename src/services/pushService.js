@@ -15,10 +15,15 @@ export async function registerThisDevice({ data: token, type: platform }) {
   await PushService.register(token, platform);
 }
 
-/** If the server cannot be told, the phone gives the token up, so that it stops ringing. */
+const dropStoredToken = () => removeStored(TOKEN_KEY);
+
+/** Stops the ringing where the server could not be told. A failure is left for the next call. */
+export async function giveUpLeftoverToken() {
+  if (await readStored(TOKEN_KEY)) await forgetDeviceToken().then(dropStoredToken, () => {});
+}
+
 export async function unregisterThisDevice() {
   const token = await readStored(TOKEN_KEY);
   if (!token) return;
-  await PushService.unregister(token).catch(() => void forgetDeviceToken());
-  await removeStored(TOKEN_KEY);
+  await PushService.unregister(token).then(dropStoredToken, () => void giveUpLeftoverToken());
 }

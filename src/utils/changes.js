@@ -12,7 +12,8 @@ function change(kind, order, details) {
 export function moveChange(order, status, reason = null) {
   const follows = order.lastPendingStep ?? null;
   const statusVersion = follows ? null : order.status_version;
-  return change('move', order, { from: order.status, status, reason, follows, statusVersion });
+  const seen = { from: order.status, paid: order.paid, statusVersion };
+  return change('move', order, { status, reason, follows, ...seen });
 }
 
 /** Cash may have changed hands, so a payment that is refused leaves a note on its order. */

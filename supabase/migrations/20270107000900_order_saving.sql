@@ -155,7 +155,8 @@ end;
 $$;
 
 -- Someone who never saw the reply to Save may change the customer or type before saving again.
--- That is allowed only to them, and only while nothing else has happened to the order.
+-- That is allowed only to them, and only while nothing else has happened to the order, and
+-- its inline customer has no other.
 create function private.correct_intake(
   p_caller public.users,
   p_old public.orders,
@@ -169,7 +170,9 @@ declare
   v_status public.order_status := (private.status_path(p_new))[1];
 begin
   perform private.require(
-    p_old.created_by = p_caller.id and p_old.revision = 1,
+    p_old.created_by = p_caller.id
+      and p_old.revision = 1
+      and not exists (select from public.orders where customer_id = p_old.id and id <> p_old.id),
     'The customer and type of this order can no longer be changed.'
   );
   p_new.customer_id := private.customer_for_order(p_caller, p_new, p_new_customer);

@@ -88,12 +88,14 @@ begin
 end;
 $$;
 
+-- A cancel refunds, so it can say in p_paid whether the user saw the order as paid.
 create function public.move_order(
   p_change_id uuid,
   p_order_id uuid,
   p_status_version integer,
   p_status text,
   p_reason text default null,
+  p_paid boolean default null,
   p_waited_ms numeric default 0
 )
 returns jsonb
@@ -107,7 +109,9 @@ declare
 begin
   if v_order.id is null then
     return private.order_json(v_caller, p_order_id);
-  elsif v_order.status_version is distinct from p_status_version then
+  elsif v_order.status_version is distinct from p_status_version
+    or (p_status = 'cancelled' and v_order.paid <> p_paid)
+  then
     perform private.refuse_as_stale();
   end if;
   perform private.check_move(v_caller, v_order, p_status);

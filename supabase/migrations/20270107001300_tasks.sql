@@ -111,7 +111,12 @@ begin
 
   -- The new assignee starts afresh.
   update public.tasks
-  set assignee_id = v_task.assignee_id, assigned_at = now(), status = 'open', started_at = null
+  set
+    assignee_id = v_task.assignee_id,
+    assigned_at = now(),
+    status = 'open',
+    started_at = null,
+    photo_ids = '{}'
   where id = v_task.id and assignee_id <> v_task.assignee_id;
 
   v_task := private.visible_task(v_caller, v_task.id);

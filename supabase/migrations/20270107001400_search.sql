@@ -1,6 +1,11 @@
 -- Turning what was typed into patterns for names, phones and order numbers.
 
-create type private.search_term as (folded text, name_pattern text, phone_pattern text);
+create type private.search_term as (
+  folded text,
+  name_pattern text,
+  phone_pattern text,
+  whole_phone text
+);
 
 -- p_phone is the same text as E.164, where the app could read it as a whole phone number.
 create function private.read_search(p_search text, p_phone text)
@@ -17,7 +22,7 @@ begin
   v_term.folded := nullif(private.fold(v_search), '');
   v_term.name_pattern := '%' || regexp_replace(v_term.folded, '([\\%_])', '\\\1', 'g') || '%';
 
-  v_number := coalesce(p_phone, replace(v_term.folded, '(0)', ''));
+  v_number := replace(v_term.folded, '(0)', '');
   if v_number ~ '^[0-9+()./-]+$' then
     v_digits := regexp_replace(v_number, '\D', '', 'g');
     -- Leading zeros are a dialling prefix in a long number, but count among its last digits.
@@ -25,6 +30,11 @@ begin
       when length(ltrim(v_digits, '0')) >= 5 then '%' || ltrim(v_digits, '0') || '%'
       when length(v_digits) >= 3 then '%' || v_digits
     end;
+  end if;
+
+  -- Needed where the local form is no part of the international one, as with Russia's leading 8.
+  if (p_phone like v_term.phone_pattern) is not true then
+    v_term.whole_phone := p_phone;
   end if;
   return v_term;
 end;
@@ -35,7 +45,8 @@ returns boolean
 language sql
 immutable
 return (p_customer).search_name like (p_term).name_pattern
-  or (p_customer).phone like (p_term).phone_pattern;
+  or (p_customer).phone like (p_term).phone_pattern
+  or (p_customer).phone = (p_term).whole_phone;
 
 -- The customers who match, or null when so many do that it is quicker to walk the list in its
 -- own order and test each row.
@@ -59,7 +70,11 @@ end;
 $$;
 
 -- B1-000123 is found by that, by b1 123 and by 123.
-create function private.orders_numbered(p_branch_ids uuid[], p_term private.search_term)
+create function private.orders_numbered(
+  p_business_id uuid,
+  p_branch_ids uuid[],
+  p_term private.search_term
+)
 returns uuid[]
 language plpgsql
 stable
@@ -80,7 +95,7 @@ begin
   return array(
     select id
     from public.orders
-    where number = any (v_numbers) and array_position(p_branch_ids, branch_id) is not null
+    where number = any (v_numbers) and business_id = p_business_id
     order by number
   );
 end;

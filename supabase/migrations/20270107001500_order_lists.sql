@@ -135,7 +135,7 @@ declare
 begin
   if v_term.folded is not null then
     v_customer_ids := private.few_matching_customers(v_caller.business_id, v_term);
-    v_numbered := private.orders_numbered(v_branch_ids, v_term);
+    v_numbered := private.orders_numbered(v_caller.business_id, v_branch_ids, v_term);
     v_search_condition := private.search_condition(v_branch_ids, v_term, v_customer_ids);
   end if;
 

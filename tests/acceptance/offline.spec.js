@@ -99,6 +99,29 @@ test('an order saved offline, then with its reply lost, is made once', async ({
   expect(customers.map(({ name }) => name).sort()).toEqual(['Ana', 'José García']);
 });
 
+test('an unconfirmed order that comes back after a restart is not typed over', async ({
+  laundry,
+  phone,
+}) => {
+  const app = await phone(laundry.staff, '/orders/new');
+  async function saveOrderFor(customer) {
+    await app.fill({ 'Find customer': customer });
+    await app.tap(/^New customer/, 'Add Shirt', 'Save order');
+  }
+  await network.loseNextReply(app, 'create_order');
+  await saveOrderFor('Ana 202 555 0199');
+  await app.sees(/^This needs a connection/);
+  await app.tap('Back');
+  await app.sees(/^It may already be saved/);
+
+  await app.page.reload();
+  await app.tap('Start a different order');
+  await saveOrderFor('Bob 202 555 0188');
+  await app.sees('B1-000002');
+  const names = (await laundry.staff.list()).map(({ customer }) => customer.name);
+  expect(names.sort()).toEqual(['Ana', 'Bob']);
+});
+
 test('a connection that hangs shows a spinner, then offline, then recovers', async ({
   laundry,
   phone,

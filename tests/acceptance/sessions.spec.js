@@ -34,6 +34,13 @@ test.describe('after a session expires over a half-filled form and a queued move
     });
   }
 
+  test('a user who was deactivated meanwhile leaves no customers behind', async ({ laundry }) => {
+    await laundry.owner.updateUser(laundry.staff, { active: false });
+    await app.signIn(laundry.staff);
+    await app.sees(/^This account has been deactivated/);
+    await expect.poll(() => deviceStorage(app)).not.toMatch(/Half Typed|José/);
+  });
+
   test('a different user finds neither', async ({ laundry }) => {
     await app.signIn(laundry.manager);
     await app.sees('Live');

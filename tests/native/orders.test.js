@@ -1,10 +1,18 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import NetInfo from '@react-native-community/netinfo';
 import { act, screen } from '@testing-library/react-native';
 import DateTimePickerModal from 'react-native-modal-datetime-picker';
 import { openLaundry } from '../support/laundry';
 import { eventually } from '../support/outcomes';
-import { keychain, openTab, press, relaunch, sees, signInOnNewPhone, type } from './support/app';
+import {
+  keychain,
+  openTab,
+  press,
+  relaunch,
+  sees,
+  setConnected,
+  signInOnNewPhone,
+  type,
+} from './support/app';
 
 let manager;
 beforeEach(async () => {
@@ -13,8 +21,6 @@ beforeEach(async () => {
 
 const stored = (fields) =>
   act(() => eventually(async () => expect(await manager.list()).toMatchObject([fields])));
-const setConnected = (isConnected) =>
-  act(() => NetInfo.addEventListener.mock.lastCall[0]({ isConnected }));
 
 test('a manager signs in, creates an order and moves it to delivered', async () => {
   await signInOnNewPhone({ ...manager, email: `${manager.email.toUpperCase()} ` });

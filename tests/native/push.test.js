@@ -4,7 +4,7 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { openLaundry } from '../support/laundry';
 import { sql } from '../support/stack';
-import { openTab, press, sees, signInOnNewPhone } from './support/app';
+import { openTab, press, sees, setConnected, signInOnNewPhone } from './support/app';
 
 let manager, staff;
 beforeEach(async () => {
@@ -27,6 +27,23 @@ test("the phone's token is registered at sign-in and goes at sign-out", async ()
   await press('Sign out');
   await sees('Forgot password?');
   expect(await tokens()).toEqual([]);
+});
+
+test('after a sign-out with no connection, the token is given up once there is one', async () => {
+  const { getDevicePushTokenAsync, unregisterForNotificationsAsync: giveUp } = Notifications;
+  getDevicePushTokenAsync.mockResolvedValue({ type: Platform.OS, data: randomUUID() });
+  await signInOnNewPhone(staff);
+  await waitFor(async () => expect(await tokens()).toHaveLength(1));
+
+  giveUp.mockRejectedValueOnce(new Error('No network'));
+  await setConnected(false);
+  await openTab('More');
+  await press('Sign out');
+  await sees('Forgot password?');
+  expect(giveUp).toHaveBeenCalledTimes(1);
+
+  await setConnected(true);
+  await waitFor(() => expect(giveUp).toHaveBeenCalledTimes(2));
 });
 
 test('a build that can get no token still works, and hears of a task by polling', async () => {

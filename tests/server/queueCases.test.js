@@ -63,6 +63,15 @@ test('when one of three orders was cancelled elsewhere, the other two still move
   expect(await statusesOf(c)).toEqual(['received', 'in_process']);
 });
 
+test('a cancel is a conflict if the order was paid meanwhile, so no refund is made up', async () => {
+  const order = await manager.create();
+  await tap(order, moveChange, 'cancelled', 'Entered twice');
+  await manager.pay(order);
+
+  expect(await reconnect()).toMatchObject([{ status: 'cancelled', refusal: STALE }]);
+  expect((await manager.read(order)).payments).toMatchObject([{ amount: order.total }]);
+});
+
 test('when the link drops after the first of three, a restart finds two and sends each once', async () => {
   const orders = await threeMovedOrders();
   const faults = [FAULTS.none, FAULTS.replyLost];

@@ -1,4 +1,5 @@
 import { insertRows } from '../../dev/sampleData/load.mjs';
+import { readPhone } from '../../src/utils/phone';
 import { openLaundry } from '../support/laundry';
 import { times } from '../support/outcomes';
 import { hoursFromNow } from '../support/person';
@@ -53,6 +54,17 @@ test.each([
 ])('%j finds %s among orders and customers', async (search, name) => {
   expect(await ordersFound(search)).toEqual([name]);
   expect(await customersFound(search)).toEqual([name]);
+});
+
+test.each([
+  ['DE', '6789', '+4915123456789'],
+  ['GB', '946 0777', '+442079460777'],
+  ['RU', '8 495 123-45-67', '+74951234567'],
+])('in %s, %j finds %s, though it also reads as a whole number', async (country, search, phone) => {
+  await laundry.addCustomer('Kim', phone);
+  const filter = { search, phone: readPhone(search, country).value };
+  expect(filter.phone).toBeDefined();
+  expect(await manager.list(filter, 'list_customers')).toMatchObject([{ phone }]);
 });
 
 test.each(['B1-000123', 'b1 123', '123', '#123', 'tg-77x'])(

@@ -42,6 +42,14 @@ test.each(['in_progress', 'done'])('a delivery cannot be set %s too early', asyn
   await expect(staff.step(task, step)).rejects.toThrow('Order is not ready yet');
 });
 
+test("a reassigned task needs its new holder's own photo", async () => {
+  const { order, task } = await orderWithTask('pickup_scheduled', 'pickup');
+  expect((await staff.addPhoto(order, task)).tasks).toMatchObject([{ lacks_proof: false }]);
+
+  await manager.assign(order, manager, { task_id: task.id, kind: 'pickup' });
+  expect(await manager.read(order)).toMatchObject({ photos: [{}], tasks: [{ lacks_proof: true }] });
+});
+
 test('Done on a done task succeeds, and on a cancelled one is stale', async () => {
   const finished = await orderWithTask('pickup_scheduled', 'pickup');
   const once = await staff.step(finished.task, 'done');

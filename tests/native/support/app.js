@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import '../../../src/polyfills';
 import App from '../../../App';
@@ -17,6 +18,9 @@ export async function press(name, role = 'button') {
 
 // iOS has no tab role, so there React Navigation makes a tab a button.
 export const openTab = (name) => press(new RegExp(name), /button|tab/);
+
+export const setConnected = (isConnected) =>
+  act(async () => NetInfo.addEventListener.mock.lastCall[0]({ isConnected }));
 
 /** Starts the app with whatever the device has stored. */
 export function launch() {

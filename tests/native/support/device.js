@@ -99,7 +99,7 @@ jest.mock('expo-notifications', () => ({
   requestPermissionsAsync: jest.fn(),
   getPermissionsAsync: jest.fn(async () => ({ status: 'denied' })),
   getDevicePushTokenAsync: jest.fn(),
-  unregisterForNotificationsAsync: async () => {},
+  unregisterForNotificationsAsync: jest.fn(async () => {}),
   getLastNotificationResponse: () => null,
   clearLastNotificationResponse: () => {},
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
