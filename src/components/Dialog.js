@@ -3,9 +3,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSession } from '../context/SessionContext';
 import { cardSurface, colors, size, space } from '../theme';
 import AppText from './AppText';
+import { Row } from './Layout';
 import Overlay from './Overlay';
 
-export default function Dialog({ title, isWide, onClose, children }) {
+export default function Dialog({ title, action, isWide, onClose, children }) {
   const { top, bottom } = useSafeAreaInsets();
   const margins = { marginTop: top + space.lg, marginBottom: bottom + space.lg };
   // It would otherwise float above Sign-in when a session expires.
@@ -19,7 +20,12 @@ export default function Dialog({ title, isWide, onClose, children }) {
           style={[styles.dialog, isWide && styles.wide, margins]}
           contentContainerStyle={styles.content}
         >
-          <AppText variant="heading">{title}</AppText>
+          <Row>
+            <AppText variant="heading" fill>
+              {title}
+            </AppText>
+            {action}
+          </Row>
           {children}
         </ScrollView>
       </KeyboardAvoidingView>

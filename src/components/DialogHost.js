@@ -15,7 +15,13 @@ export default function DialogHost() {
       {message && <AppText color="slate">{message}</AppText>}
       <Column gap="sm">
         {choices.map(({ label, value, kind }) => (
-          <Button key={value} label={label} kind={kind} onPress={() => answer(value)} />
+          <Button
+            key={value}
+            label={label}
+            kind={kind}
+            guardsDoubleTap
+            onPress={() => answer(value)}
+          />
         ))}
         <Button label={dismissLabel} kind="link" onPress={() => answer(null)} />
       </Column>

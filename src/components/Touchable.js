@@ -1,12 +1,20 @@
 import { Pressable, StyleSheet } from 'react-native';
+import { noteTap, useDoubleTapGuard } from '../hooks/useDoubleTapGuard';
 import { size } from '../theme';
 
-export default function Touchable({ style, onPress, ...props }) {
+export default function Touchable({ style, onPress, disabled, guardsDoubleTap, ...props }) {
+  const isResting = useDoubleTapGuard(guardsDoubleTap);
+
+  function press() {
+    noteTap();
+    onPress();
+  }
   return (
     <Pressable
       role="button"
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
-      onPress={() => onPress()}
+      onPress={press}
+      disabled={disabled || isResting}
       {...props}
     />
   );

@@ -5,6 +5,7 @@ import { cacheOwnChange } from '../services/orderCache';
 import { undoPayment } from '../services/orderService';
 import { paymentChange } from '../utils/changes';
 import { METHODS, toOptions } from '../utils/labels';
+import { isOwed } from '../utils/orders';
 import { useEnqueue } from './useEnqueue';
 
 const NOT_WEIGHED_YET =
@@ -32,7 +33,7 @@ export function usePayments(order) {
 
     /** Resolves to whether the handover should go ahead. */
     async settleAtHandover() {
-      if (order.paid) return true;
+      if (!isOwed(order)) return true;
       return collect(
         { title: `Collect ${total} now?`, message: 'This order has not been paid.' },
         { label: 'Leave unpaid', value: 'later' },

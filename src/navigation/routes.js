@@ -63,7 +63,10 @@ const STACK = [
 export const tabsFor = (role) => TABS.filter(({ roles }) => roles.includes(role));
 export const stackFor = (role) => STACK.filter(({ roles }) => roles.includes(role));
 
-const pathsOf = (routes) => Object.fromEntries(routes.map(({ name, path }) => [name, path]));
+// An address with a mistyped id matches no screen, and so opens Home.
+const withIdPattern = (path) => path.replace(/:\w+/, '$&([0-9a-f-]{36})');
+const pathsOf = (routes) =>
+  Object.fromEntries(routes.map(({ name, path }) => [name, withIdPattern(path)]));
 
 export function linkingFor(role) {
   const screens = { Home: { screens: pathsOf(tabsFor(role)) }, ...pathsOf(stackFor(role)) };

@@ -1,4 +1,4 @@
-import { createMoneyFormat, currencySymbol } from './money';
+import { createMoneyFormat } from './money';
 import { formatPhone } from './phone';
 
 export const DASH = '–';
@@ -16,11 +16,14 @@ export function formatShare(share) {
 }
 
 export function createFormat(business) {
-  const codeBeforeAmount = new RegExp(`${business.currency} (?=\\d)`, 'g');
+  const money = createMoneyFormat(business);
+  // The server writes an amount as "USD 1234.50", with all of the currency's decimals.
+  const amountInEvent = new RegExp(`${business.currency} (\\d+(?:\\.\\d+)?)`, 'g');
   return {
-    money: createMoneyFormat(business),
+    money,
     roundMoney: createMoneyFormat(business, 0),
     phone: (number) => formatPhone(number, business.country),
-    event: (message) => message.replace(codeBeforeAmount, () => currencySymbol(business)),
+    event: (message) =>
+      message.replace(amountInEvent, (_, amount) => money(Number(amount.replace('.', '')))),
   };
 }

@@ -27,7 +27,7 @@ export function createMoneyFormat(
 
 const symbols = {};
 
-export function currencySymbol(business) {
+function currencySymbol(business) {
   symbols[business.currency] ??= createMoneyFormat(business, 0)(0).replace('0', '');
   return symbols[business.currency];
 }

@@ -4,6 +4,8 @@ import { HOUR, MINUTE, roundUp, toIso } from './time';
 
 const TEXT_FIELDS = ['pickup_address', 'delivery_address', 'tag_code', 'notes'];
 const TIME_FIELDS = ['due_at', 'pickup_window_start', 'pickup_window_end'];
+const USUAL_WINDOW = 2 * HOUR;
+const USUAL_TURNAROUND = 48 * HOUR;
 
 export function newDraft({ branchId, customer = null, now }) {
   const windowStart = roundUp(now + 30 * MINUTE, HOUR);
@@ -16,8 +18,8 @@ export function newDraft({ branchId, customer = null, now }) {
     branch_id: branchId,
     type: 'walkin',
     pickup_window_start: toIso(windowStart),
-    pickup_window_end: toIso(windowStart + 2 * HOUR),
-    due_at: toIso(roundUp(now + 48 * HOUR, 5 * MINUTE)),
+    pickup_window_end: toIso(windowStart + USUAL_WINDOW),
+    due_at: toIso(roundUp(now + USUAL_TURNAROUND, 5 * MINUTE)),
     items: [],
     discount: '',
   };
@@ -40,6 +42,16 @@ export function draftOfOrder(order, business, now) {
 
 export function lineOfService({ id, name, unit, price }, business) {
   return { service_id: id, name, unit, quantity: '1', price: amountAsTyped(price, business) };
+}
+
+/** A moved pickup window keeps its length, and pushes back a due time that it overtakes. */
+export function timesAfterPickup({ pickup_window_start, pickup_window_end, due_at }, newStart) {
+  const length = Date.parse(pickup_window_end) - Date.parse(pickup_window_start);
+  const end = Date.parse(newStart) + (length > 0 ? length : USUAL_WINDOW);
+  return {
+    pickup_window_end: toIso(end),
+    due_at: Date.parse(due_at) > end ? due_at : toIso(end + USUAL_TURNAROUND),
+  };
 }
 
 /** The next few days at the time already chosen, or for today some hours on if that has passed. */

@@ -2,6 +2,7 @@ import { isPast } from './time';
 
 export const isOpen = (status) => status !== 'delivered' && status !== 'cancelled';
 export const isOverdue = (order, now) => isOpen(order.status) && isPast(order.due_at, now);
+export const isOwed = ({ paid, total, status }) => !paid && total > 0 && status !== 'cancelled';
 export const customerName = (order) => order.customer?.name ?? 'Deleted customer';
 
 /** The order's steps, each with the event that last entered it if it has been reached. */

@@ -16,11 +16,11 @@ language sql
 immutable
 return p_status not in ('delivered', 'cancelled');
 
-create function private.is_unpaid(p_status public.order_status, p_paid boolean)
+create function private.is_unpaid(p_status public.order_status, p_paid boolean, p_total bigint)
 returns boolean
 language sql
 immutable
-return not p_paid and p_status <> 'cancelled';
+return not p_paid and p_total > 0 and p_status <> 'cancelled';
 
 create function private.is_unfinished(p_status public.task_status)
 returns boolean
@@ -98,7 +98,7 @@ create index orders_open on public.orders (branch_id, due_at, id)
   where private.is_open(status);
 create index orders_unpaid on public.orders (branch_id)
   include (status, total, due_at, id)
-  where private.is_unpaid(status, paid);
+  where private.is_unpaid(status, paid, total);
 create index orders_delivered on public.orders (branch_id, delivered_at)
   include (created_at, ready_at, due_at, id, status_seconds)
   where delivered_at is not null;

@@ -49,9 +49,7 @@ declare
 begin
   if v_order.id is null then
     return private.order_json(v_caller, p_order_id);
-  elsif v_order.total is distinct from p_total
-    or not private.is_unpaid(v_order.status, v_order.paid)
-  then
+  elsif v_order.total is distinct from p_total or v_order.paid or v_order.status = 'cancelled' then
     perform private.refuse_as_stale();
   end if;
   perform private.require(

@@ -73,7 +73,7 @@ return array_remove(
     case when (p_filter).customer_id is not null then 'o.customer_id = ($1).customer_id' end,
     case when (p_filter).status <> 'delivered' then 'o.status = ($1).status' end,
     case when (p_filter).open then 'private.is_open(o.status)' end,
-    case when (p_filter).unpaid then 'private.is_unpaid(o.status, o.paid)' end,
+    case when (p_filter).unpaid then 'private.is_unpaid(o.status, o.paid, o.total)' end,
     case when (p_filter).due_from is not null then 'o.due_at >= ($1).due_from' end,
     case when (p_filter).due_before is not null then 'o.due_at < ($1).due_before' end,
     case when (p_filter).created_from is not null then 'o.created_at >= ($1).created_from' end,

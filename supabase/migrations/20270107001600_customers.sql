@@ -103,7 +103,7 @@ begin
     select jsonb_build_object(
       'order_count', count(*),
       'booked', coalesce(sum(total) filter (where status <> 'cancelled'), 0),
-      'unpaid', coalesce(sum(total) filter (where private.is_unpaid(status, paid)), 0)
+      'unpaid', coalesce(sum(total) filter (where private.is_unpaid(status, paid, total)), 0)
     )
     from public.orders
     where customer_id = p_customer_id and branch_id = any (v_caller.branch_ids)

@@ -91,6 +91,15 @@ begin
     'A prefix is 1 to 6 letters or digits.',
     'prefix'
   );
+  perform private.require(
+    not v_new.active or private.fold(v_new.name) not in (
+      select private.fold(name)
+      from public.branches
+      where business_id = v_caller.business_id and active and id <> p_branch_id
+    ),
+    'Another branch already has this name.',
+    'name'
+  );
   if v_old.id is not null then
     perform private.check_branch_change(v_old, v_new);
   end if;
@@ -135,12 +144,19 @@ begin
   perform private.require(v_new.unit is not null, 'Choose per item or per kg.', 'unit');
   v_new.name := private.required_text(v_new.name, 80, 'name', 'name');
   v_new.price := private.checked_amount(v_new.price, 'price');
+  v_new.active := coalesce(v_new.active, true);
+  perform private.require(
+    not v_new.active or private.fold(v_new.name) not in (
+      select private.fold(name)
+      from public.services
+      where business_id = v_caller.business_id and active and id <> p_service_id
+    ),
+    'Another service already has this name.',
+    'name'
+  );
 
   insert into public.services (id, business_id, name, unit, price, active)
-  values (
-    p_service_id, v_caller.business_id, v_new.name, v_new.unit, v_new.price,
-    coalesce(v_new.active, true)
-  )
+  values (p_service_id, v_caller.business_id, v_new.name, v_new.unit, v_new.price, v_new.active)
   on conflict (business_id, id) do update
   set name = excluded.name, unit = excluded.unit, price = excluded.price, active = excluded.active
   returning * into v_new;

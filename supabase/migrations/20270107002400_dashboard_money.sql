@@ -74,7 +74,7 @@ begin
       )
     )
     from public.orders
-    where branch_id = any (p_scope.branch_ids) and private.is_unpaid(status, paid)
+    where branch_id = any (p_scope.branch_ids) and private.is_unpaid(status, paid, total)
   );
 end;
 $$;

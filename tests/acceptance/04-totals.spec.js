@@ -92,7 +92,7 @@ test('an edit from a stale copy is refused, and works from the latest', async ({
 
   await app.tap('Save order');
   await app.sees('Order changed on another device');
-  await app.tap('Load the latest version');
+  await app.tap('Drop my changes and reload');
   await expect(app.field('Discount')).toHaveValue('1.00');
   await app.tap('More Shirt', 'Save order');
   await app.sees('Total $21.50');

@@ -108,6 +108,8 @@ test("a list pages, and reload and the browser's Back keep their place", async (
   await expect(app.page.getByRole('radio', { checked: true })).toHaveText(['Received', 'Branch A']);
 });
 
-test("an address that is not for the user's role opens Home", async ({ laundry, phone }) => {
-  await (await phone(laundry.staff, '/prices')).sees('No tasks for you');
+test('an address that is mistyped or not for the role opens Home', async ({ laundry, phone }) => {
+  for (const path of ['/prices', '/orders/B1-000001']) {
+    await (await phone(laundry.staff, path)).sees('No tasks for you');
+  }
 });

@@ -14,6 +14,15 @@ test('a prefix is given by default, unique, and fixed after the first order', as
   await expect(owner.saveBranch({ id: branchB.id, prefix: 'X' })).rejects.toThrow('is fixed');
 });
 
+test('no two active branches or services share a name', async () => {
+  const shirt = { name: 'SHIRT ', unit: 'item', price: 300 };
+  await expect(owner.saveBranch({ name: 'branch a' })).rejects.toThrow('already has this name');
+  await expect(owner.saveService(shirt)).rejects.toThrow('already has this name');
+
+  await owner.saveBranch({ id: branchA.id, active: false });
+  expect(await owner.saveBranch({ name: 'Branch A' })).toMatchObject({ active: true });
+});
+
 test('a branch with open orders stays active, and an inactive one gets none', async () => {
   const close = () => owner.saveBranch({ id: branchA.id, active: false });
   const order = await owner.create();

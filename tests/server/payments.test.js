@@ -8,6 +8,12 @@ beforeEach(async () => {
 
 const revenueToday = async () => (await manager.dashboard()).figures.revenue_today.value;
 
+test('a free order is not counted or listed as unpaid', async () => {
+  await manager.createAt('delivered', { discount: 2000 });
+  const { delivered_unpaid } = (await manager.dashboard()).figures;
+  expect([delivered_unpaid.value, await manager.list(delivered_unpaid.filter)]).toEqual([0, []]);
+});
+
 test('a 20.00 order marked paid twice is 20.00 of revenue', async () => {
   const order = await manager.create();
   expect(await outcomesOf(times(2, () => staff.pay(order)))).toEqual(['PT409', 'ok']);

@@ -130,7 +130,7 @@ export function recount(rows, { branchIds, days, now }) {
 
   const standing = orders.filter((o) => o.status !== 'cancelled');
   const open = orders.filter((o) => OPEN.includes(o.status));
-  const unpaid = standing.filter((o) => !o.paid);
+  const unpaid = standing.filter((o) => !o.paid && o.total > 0);
   const delivered = orders.filter((o) => period.has(o.delivered_at));
   const courses = coursesOf(delivered, rows.activity_events);
   const booked = (span) => standing.filter((o) => span.has(o.created_at));

@@ -1,4 +1,4 @@
-import { DASH, formatHours, formatShare } from '../../src/utils/format';
+import { createFormat, DASH, formatHours, formatShare } from '../../src/utils/format';
 import { revenueTrend, turnaroundTrend } from '../../src/utils/trends';
 
 test('an average or rate with nothing behind it is a dash, never 0', () => {
@@ -20,4 +20,11 @@ test('more revenue is good, and so is a shorter turnaround', () => {
 test('there is no trend without a span to compare with', () => {
   expect(revenueTrend({ value: 150, before: 0 })).toBeNull();
   expect(turnaroundTrend({ value: 30, before: null })).toBeNull();
+});
+
+test.each([
+  ['USD', 2, 'Ann took USD 617250.05 for B1-000001', 'Ann took $617,250.05 for B1-000001'],
+  ['JPY', 0, 'from JPY 1499 to JPY 900', 'from ¥1,499 to ¥900'],
+])('amounts in a %s event read like any other', (currency, currency_decimals, message, shown) => {
+  expect(createFormat({ currency, currency_decimals }).event(message)).toBe(shown);
 });

@@ -2,15 +2,16 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useProfile } from '../../context/ProfileContext';
 import { useOpenOrders } from '../../hooks/useOpenOrders';
+import AppText from '../AppText';
 import Button from '../Button';
 import Dialog from '../Dialog';
 import LinkRow from '../LinkRow';
 import RevenueChart from './RevenueChart';
 
 const PATTERNS = {
-  today: { tick: 'HH', title: 'HH:mm' },
-  '7d': { tick: 'EEE', title: 'EEE d MMM' },
-  '30d': { tick: 'd', title: 'EEE d MMM' },
+  today: { unit: 'hour', tick: 'HH', title: 'HH:mm' },
+  '7d': { unit: 'day', tick: 'EEE', title: 'EEE d MMM' },
+  '30d': { unit: 'day', tick: 'd', title: 'EEE d MMM' },
 };
 
 /** The chart over the value of its tapped bar and, when enlarged, over every bar's value. */
@@ -19,7 +20,7 @@ export default function RevenueBars({ dashboard, now, isEnlarged, onShrink }) {
   const openOrders = useOpenOrders();
   const [tapped, setTapped] = useState(null);
 
-  const { tick, title } = PATTERNS[dashboard.period];
+  const { unit, tick, title } = PATTERNS[dashboard.period];
   const bars = dashboard.revenue_bars.map((bar, index) => ({
     ...bar,
     key: `bar ${index}`,
@@ -47,13 +48,14 @@ export default function RevenueBars({ dashboard, now, isEnlarged, onShrink }) {
       {valueRow(bars[chart.selected])}
       {isEnlarged && (
         <Dialog
-          title={`Revenue by ${dashboard.period === 'today' ? 'hour' : 'day'}`}
+          title={`Revenue by ${unit}`}
+          action={<Button kind="link" label="Close" onPress={onShrink} />}
           isWide
           onClose={onShrink}
         >
           <RevenueChart {...chart} height={300} />
           {valueRow(bars[chart.selected])}
-          <Button label="Close" onPress={onShrink} />
+          <AppText bold>Every {unit}</AppText>
           <View>{bars.map(valueRow)}</View>
         </Dialog>
       )}

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { useProfile } from '../../context/ProfileContext';
 import { useOpenOrders } from '../../hooks/useOpenOrders';
 import { space } from '../../theme';
@@ -19,6 +20,7 @@ export default function RevenueCard({ dashboard, now }) {
   const { format } = useProfile();
   const openOrders = useOpenOrders();
   const [isEnlarged, setEnlarged] = useState(false);
+  useFocusEffect(useCallback(() => () => setEnlarged(false), []));
   const { revenue_period, unpaid } = dashboard.figures;
   const period = PERIODS[dashboard.period];
   const total = format.money(revenue_period.value);

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useOpenOrders } from '../../hooks/useOpenOrders';
 import { DASH } from '../../utils/format';
+import { Hint } from '../AppText';
 import Button from '../Button';
 import ExplainedCard from './ExplainedCard';
 import Table from './Table';
@@ -33,6 +34,7 @@ export default function StaffCard({ dashboard }) {
       explanation="Most overdue first. On time is tasks done by their due time, out of those due so far in the period. Tap a person for their unfinished work."
     >
       <Table headings={['Name', 'Done today', 'Overdue', 'On time']} rows={rows} />
+      {people.length === 0 && <Hint>Invite people from the Staff tab to see their work here.</Hint>}
       {people.length > SHOWN_AT_FIRST && (
         <Button
           kind="link"

@@ -5,7 +5,7 @@ import { WALL_CLOCK } from '../../utils/time';
 import Field from './Field';
 import WallClockInput from './WallClockInput';
 
-export default function DateTimeField({ form, name, label }) {
+export default function DateTimeField({ form, name, label, onChange }) {
   const { calendar } = useProfile();
   const { field, fieldState } = useController({ control: form.control, name });
   // A half-typed year, such as 0020, must come back to the input just as it was typed.
@@ -15,6 +15,7 @@ export default function DateTimeField({ form, name, label }) {
   function change(text) {
     const time = text >= '2000' ? calendar.fromWallClock(text) : '';
     setTyped({ text, time });
+    if (time) onChange?.(time);
     field.onChange(time);
   }
   return (

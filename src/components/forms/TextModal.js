@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
 import { readFields, readText } from '../../utils/fields';
 import AppText from '../AppText';
@@ -27,6 +28,8 @@ export default function TextModal({
       onClose();
     },
   });
+  // A browser's Back would otherwise take the screen, and the text with it.
+  usePreventRemove(isOpen, onClose);
   if (!isOpen) return null;
 
   return (

@@ -14,8 +14,8 @@ import Icon from '../Icon';
 import { Column, Row } from '../Layout';
 import Touchable from '../Touchable';
 
-const Nudge = ({ icon, label, onPress }) => (
-  <Touchable aria-label={label} onPress={onPress} style={styles.nudge}>
+const Nudge = ({ icon, label, ...props }) => (
+  <Touchable aria-label={label} style={styles.nudge} {...props}>
     <Icon name={icon} color="primary" size={15} />
   </Touchable>
 );
@@ -27,7 +27,7 @@ function Stepper({ line: { name, unit }, input, onRemove }) {
       {less ? (
         <Nudge icon="minus" label={`Less ${name}`} onPress={() => input.onChangeText(less)} />
       ) : (
-        <Nudge icon="trash-o" label={`Remove ${name}`} onPress={onRemove} />
+        <Nudge icon="trash-o" label={`Remove ${name}`} guardsDoubleTap onPress={onRemove} />
       )}
       <Input
         {...input}

@@ -1,4 +1,5 @@
 import { useOrderForm } from '../../hooks/useOrderForm';
+import { Hint } from '../AppText';
 import Page from '../Page';
 import Screen from '../Screen';
 import BranchChoice from './BranchChoice';
@@ -21,6 +22,11 @@ export default function OrderForm({ onReload, ...options }) {
       <Page>
         <CustomerSection form={form} canChange={isNew} />
         <PickupSection form={form} canChangeType={isNew} />
+        {options.order?.paid && (
+          <Hint color="slate">
+            This order is paid. To change its total, undo the payment first.
+          </Hint>
+        )}
         <ItemsSection form={form} />
         <DueSection form={form} />
         <ExtrasSection form={form} tagPhoto={tagPhoto} onTagPhoto={setTagPhoto} />

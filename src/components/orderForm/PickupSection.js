@@ -1,5 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { ORDER_TYPES, toOptions } from '../../utils/labels';
+import { timesAfterPickup } from '../../utils/orderDraft';
 import Card from '../Card';
 import DateTimeField from '../forms/DateTimeField';
 import Segments from '../Segments';
@@ -7,6 +8,11 @@ import AddressField from './AddressField';
 
 export default function PickupSection({ form, canChangeType }) {
   const type = useWatch({ control: form.control, name: 'type' });
+
+  function followStart(start) {
+    const times = timesAfterPickup(form.getValues(), start);
+    for (const [name, time] of Object.entries(times)) form.change(name, time);
+  }
   return (
     <>
       {canChangeType && (
@@ -20,7 +26,12 @@ export default function PickupSection({ form, canChangeType }) {
       {type === 'pickup' && (
         <Card title="Pickup">
           <AddressField form={form} name="pickup_address" label="Pickup address" />
-          <DateTimeField form={form} name="pickup_window_start" label="Window starts" />
+          <DateTimeField
+            form={form}
+            name="pickup_window_start"
+            label="Window starts"
+            onChange={followStart}
+          />
           <DateTimeField form={form} name="pickup_window_end" label="Window ends" />
         </Card>
       )}

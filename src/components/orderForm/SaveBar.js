@@ -21,7 +21,7 @@ export default function SaveBar({ form, onReload }) {
     <Footer>
       <FormProblem message={form.problem?.message ?? pointer} />
       {form.problem?.type === 'PT409' && (
-        <Button label="Load the latest version" onPress={onReload} />
+        <Button label="Drop my changes and reload" onPress={onReload} />
       )}
       <Row>
         <Column fill gap="none" role="status" aria-label="Total">

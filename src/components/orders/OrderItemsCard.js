@@ -3,7 +3,7 @@ import { useProfile } from '../../context/ProfileContext';
 import { usePayments } from '../../hooks/usePayments';
 import { joinWithDots } from '../../utils/format';
 import { METHODS } from '../../utils/labels';
-import { isOpen } from '../../utils/orders';
+import { isOpen, isOwed } from '../../utils/orders';
 import ActionButton from '../ActionButton';
 import AppText, { Caption, Hint } from '../AppText';
 import Button from '../Button';
@@ -17,9 +17,10 @@ const Line = ({ label, amount }) => (
   </Row>
 );
 
-function paymentState({ paid, isPaymentPending, status, payments }) {
+function paymentState(order) {
+  const { paid, isPaymentPending, payments } = order;
   if (paid) return { color: 'success', label: isPaymentPending ? 'Paid (pending)' : 'Paid' };
-  if (status !== 'cancelled') return { color: 'warning', label: 'Unpaid' };
+  if (isOwed(order)) return { color: 'warning', label: 'Unpaid' };
   return { color: 'muted', label: payments.length > 0 ? 'Refunded' : 'Not charged' };
 }
 
@@ -67,9 +68,7 @@ export default function OrderItemsCard({ order, now }) {
             </Caption>
           )}
         </Column>
-        {state.label === 'Unpaid' && (
-          <ActionButton kind="link" label="Mark paid" onPress={markPaid} />
-        )}
+        {isOwed(order) && <ActionButton kind="link" label="Mark paid" onPress={markPaid} />}
         {payment && manages && <ActionButton kind="link" label="Undo payment" onPress={undo} />}
       </Row>
     </Card>

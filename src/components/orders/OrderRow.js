@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useProfile } from '../../context/ProfileContext';
 import { useWithPending } from '../../hooks/useOrders';
 import { joinWithDots } from '../../utils/format';
-import { customerName, isOverdue } from '../../utils/orders';
+import { customerName, isOverdue, isOwed } from '../../utils/orders';
 import { formatAge } from '../../utils/time';
 import AppText, { Hint } from '../AppText';
 import { OverdueBadge, PendingBadge, StatusBadge } from '../Badge';
@@ -12,13 +12,20 @@ import { TouchableCard } from '../Card';
 import Icon from '../Icon';
 import { Row } from '../Layout';
 
+function timeInWords(order, calendar, now) {
+  const { status, due_at, delivered_at } = order;
+  if (status === 'delivered' && delivered_at)
+    return `Handed over · ${calendar.when(delivered_at, now)}`;
+  return isOverdue(order, now) ? `Due ${formatAge(due_at, now)} ago` : calendar.when(due_at, now);
+}
+
 export default memo(function OrderRow({ row, now }) {
   const navigation = useNavigation();
   const { calendar, format } = useProfile();
   const order = useWithPending(row);
   const isLate = isOverdue(order, now);
   const dueColor = isLate ? 'danger' : 'muted';
-  const isOwed = order.status === 'delivered' && !order.paid;
+  const isDebt = order.status === 'delivered' && isOwed(order);
 
   return (
     <TouchableCard onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}>
@@ -34,16 +41,14 @@ export default memo(function OrderRow({ row, now }) {
         <AppText fill numberOfLines={1}>
           {customerName(order)}
         </AppText>
-        <Hint color={isOwed ? 'warning' : 'muted'}>
-          {joinWithDots(format.money(order.total), isOwed && 'unpaid')}
+        <Hint color={isDebt ? 'warning' : 'muted'}>
+          {joinWithDots(format.money(order.total), isDebt && 'unpaid')}
         </Hint>
       </Row>
       <Row spread>
         <Row gap="xs">
           <Icon name="clock-o" size={14} color={dueColor} />
-          <Hint color={dueColor}>
-            {isLate ? `Due ${formatAge(order.due_at, now)} ago` : calendar.when(order.due_at, now)}
-          </Hint>
+          <Hint color={dueColor}>{timeInWords(order, calendar, now)}</Hint>
         </Row>
         {order.assignee_name && (
           <Row gap="xs" style={styles.shrinks}>

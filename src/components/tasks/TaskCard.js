@@ -3,6 +3,7 @@ import { useProfile } from '../../context/ProfileContext';
 import { callPhone, showOnMap } from '../../services/otherApps';
 import { joinWithDots } from '../../utils/format';
 import { TASK_KINDS } from '../../utils/labels';
+import { isOwed } from '../../utils/orders';
 import { addressOf, isUnfinished } from '../../utils/tasks';
 import ActionButton from '../ActionButton';
 import AppText from '../AppText';
@@ -36,7 +37,7 @@ export default function TaskCard({ order, task, now }) {
   const title = joinWithDots(label, order.number);
   const isTrip = task.kind === 'pickup' || task.kind === 'delivery';
   const address = addressOf(order, task);
-  const toCollect = isTrip && !order.paid && `collect ${format.money(order.total)}`;
+  const toCollect = isTrip && isOwed(order) && `collect ${format.money(order.total)}`;
   const hasWindow = task.kind === 'pickup' && order.pickup_window_end;
 
   return (
@@ -56,7 +57,9 @@ export default function TaskCard({ order, task, now }) {
             {hasWindow && calendar.window(order.pickup_window_start, order.pickup_window_end, now)}
           </Fact>
           <Fact icon="clock-o">{calendar.due(task.due_at, now)}</Fact>
-          <Fact icon="sticky-note-o">{joinWithDots(order.notes, order.customer.notes)}</Fact>
+          <Fact icon="sticky-note-o" numberOfLines={5}>
+            {joinWithDots(order.notes, order.customer.notes)}
+          </Fact>
         </Column>
       </Touchable>
       {isUnfinished(task) && (
