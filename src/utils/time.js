@@ -34,12 +34,15 @@ export function createCalendar(timeZone) {
     return show(time, Math.abs(days) < 180 ? 'd MMM HH:mm' : 'd MMM yyyy HH:mm');
   }
 
+  const midSentence = (time, now) =>
+    daysAhead(time, now) in NEAR_DAYS ? when(time, now).toLowerCase() : when(time, now);
+
   return {
     show,
     daysAhead,
     when,
-    due: (time, now) =>
-      `Due ${daysAhead(time, now) in NEAR_DAYS ? when(time, now).toLowerCase() : when(time, now)}`,
+    due: (time, now) => `Due ${midSentence(time, now)}`,
+    delivered: (time, now) => `Delivered ${midSentence(time, now)}`,
     window(start, end, now) {
       const isOneDay = daysAhead(end, Date.parse(start)) === 0;
       return `${when(start, now)} – ${isOneDay ? show(end, 'HH:mm') : when(end, now)}`;

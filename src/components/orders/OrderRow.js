@@ -14,8 +14,7 @@ import { Row } from '../Layout';
 
 function timeInWords(order, calendar, now) {
   const { status, due_at, delivered_at } = order;
-  if (status === 'delivered' && delivered_at)
-    return `Handed over · ${calendar.when(delivered_at, now)}`;
+  if (status === 'delivered' && delivered_at) return calendar.delivered(delivered_at, now);
   return isOverdue(order, now) ? `Due ${formatAge(due_at, now)} ago` : calendar.when(due_at, now);
 }
 
