@@ -10,6 +10,8 @@ create type public.payment_method as enum ('cash', 'card', 'other');
 create type public.task_kind as enum ('pickup', 'wash', 'dryclean', 'iron', 'delivery');
 create type public.task_status as enum ('open', 'in_progress', 'done', 'cancelled');
 
+-- Partial indexes spell these three out. Were one to call them, a connection that first met it as
+-- a user who may not run them would stop using that index for everyone.
 create function private.is_open(p_status public.order_status)
 returns boolean
 language sql
@@ -95,10 +97,10 @@ create index orders_by_creator on public.orders (created_by);
 create index orders_by_tag on public.orders (private.fold(tag_code), branch_id)
   where tag_code is not null;
 create index orders_open on public.orders (branch_id, due_at, id)
-  where private.is_open(status);
+  where status not in ('delivered', 'cancelled');
 create index orders_unpaid on public.orders (branch_id)
   include (status, total, due_at, id)
-  where private.is_unpaid(status, paid, total);
+  where not paid and total > 0 and status <> 'cancelled';
 create index orders_delivered on public.orders (branch_id, delivered_at)
   include (created_at, ready_at, due_at, id, status_seconds)
   where delivered_at is not null;
@@ -191,7 +193,7 @@ create index tasks_by_due_time on public.tasks (branch_id, due_at)
   include (assignee_id, status, done_at, cancelled_at);
 create index tasks_unfinished on public.tasks (branch_id)
   include (assignee_id, due_at, order_id)
-  where private.is_unfinished(status);
+  where status in ('open', 'in_progress');
 create index tasks_done on public.tasks (branch_id, done_at)
   include (assignee_id)
   where done_at is not null;

@@ -51,7 +51,8 @@ declare
   v_scope text := case
     when p_one_branch then 'o.branch_id = $2[1]'
     when p_plan = 'gather' then 'o.branch_id = any ($2)'
-    else 'o.business_id = $3 and o.branch_id = any ($2)'
+    -- With `= any`, Postgres would take the branches for a second cut, expect few rows and sort.
+    else 'o.business_id = $3 and array_position($2, o.branch_id) is not null'
   end;
   v_matches text := array_to_string(
     private.narrowing_conditions(p_filter, p_plan <> 'gather') || array[

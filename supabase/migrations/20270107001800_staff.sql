@@ -14,7 +14,9 @@ stable
 as $$
 begin
   if not private.manages_user(p_caller, p_user) then
-    perform private.refuse(403, 'A manager can manage only staff who work wholly in their branches.');
+    perform private.refuse(
+      403, 'A manager can manage only staff who work wholly in their branches.'
+    );
   end if;
 end;
 $$;

@@ -90,8 +90,53 @@ begin
 end;
 $$;
 
--- sum() / count() of intervals is quicker than their avg().
-create function private.turnaround_figures(p_scope private.dashboard_scope)
+create type private.branch_deliveries as (
+  branch_id uuid,
+  orders bigint,
+  ready_on_time bigint,
+  total_turnaround interval
+);
+
+create function private.deliveries_between(
+  p_branch_ids uuid[],
+  p_from timestamptz,
+  p_to timestamptz
+)
+returns private.branch_deliveries[]
+language plpgsql
+stable
+as $$
+begin
+  return array(
+    select (
+      select row(
+        branch.id,
+        count(*),
+        count(*) filter (where ready_at <= due_at),
+        sum(delivered_at - created_at)
+      )::private.branch_deliveries
+      from public.orders
+      where branch_id = branch.id and delivered_at >= p_from and delivered_at < p_to
+    )
+    from unnest(p_branch_ids) branch (id)
+  );
+end;
+$$;
+
+create function private.turnaround_hours(p_deliveries private.branch_deliveries[])
+returns numeric
+language plpgsql
+immutable
+as $$
+begin
+  return (select private.hours(sum(total_turnaround) / sum(orders)) from unnest(p_deliveries));
+end;
+$$;
+
+create function private.turnaround_figures(
+  p_scope private.dashboard_scope,
+  p_deliveries private.branch_deliveries[]
+)
 returns jsonb
 language plpgsql
 stable
@@ -99,23 +144,14 @@ as $$
 declare
   v_period private.span := p_scope.period;
   v_filter jsonb := jsonb_build_object('delivered_from', v_period.starts);
-  v_hours numeric;
-  v_hours_before numeric;
-  v_ready_share numeric;
+  v_hours numeric := private.turnaround_hours(p_deliveries);
+  v_hours_before numeric := private.turnaround_hours(
+    private.deliveries_between(p_scope.branch_ids, v_period.before_starts, v_period.before_ends)
+  );
+  v_ready_share numeric := (
+    select round(sum(ready_on_time) / nullif(sum(orders), 0), 4) from unnest(p_deliveries)
+  );
 begin
-  select
-    private.hours(sum(delivered_at - created_at) / count(*)),
-    round(count(*) filter (where ready_at <= due_at) / nullif(count(*), 0)::numeric, 4)
-  into v_hours, v_ready_share
-  from public.orders
-  where branch_id = any (p_scope.branch_ids)
-    and delivered_at >= v_period.starts and delivered_at < p_scope.tomorrow;
-
-  select private.hours(sum(delivered_at - created_at) / count(*)) into v_hours_before
-  from public.orders
-  where branch_id = any (p_scope.branch_ids)
-    and delivered_at >= v_period.before_starts and delivered_at < v_period.before_ends;
-
   return jsonb_build_object(
     'turnaround_hours',
     private.figure(p_scope, v_hours, v_filter) || jsonb_build_object('before', v_hours_before),

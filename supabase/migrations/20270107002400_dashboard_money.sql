@@ -14,43 +14,70 @@ begin
 end;
 $$;
 
-create function private.revenue_figure(p_scope private.dashboard_scope, p_span private.span)
-returns jsonb
-language plpgsql
-stable
-as $$
-begin
-  return private.figure(
-    p_scope,
-    private.revenue_between(p_scope.branch_ids, p_span.starts, p_scope.tomorrow),
-    jsonb_build_object('paid_from', p_span.starts)
-  ) || jsonb_build_object(
-    'before', private.revenue_between(p_scope.branch_ids, p_span.before_starts, p_span.before_ends)
-  );
-end;
-$$;
-
-create function private.method_figures(p_scope private.dashboard_scope)
+-- p_amount spares the sum where the caller already has it.
+create function private.revenue_figure(
+  p_scope private.dashboard_scope,
+  p_span private.span,
+  p_amount numeric default null
+)
 returns jsonb
 language plpgsql
 stable
 as $$
 declare
-  v_start timestamptz := (p_scope.period).starts;
+  v_amount numeric := coalesce(
+    p_amount, private.revenue_between(p_scope.branch_ids, p_span.starts, p_scope.tomorrow)
+  );
+  v_before numeric :=
+    private.revenue_between(p_scope.branch_ids, p_span.before_starts, p_span.before_ends);
+begin
+  return private.figure(p_scope, v_amount, jsonb_build_object('paid_from', p_span.starts))
+    || jsonb_build_object('before', v_before);
+end;
+$$;
+
+create type private.taking as (branch_id uuid, method public.payment_method, amount numeric);
+
+create function private.period_takings(p_scope private.dashboard_scope)
+returns private.taking[]
+language plpgsql
+stable
+as $$
+begin
+  return array(
+    select row(branch_id, method, sum(amount))::private.taking
+    from public.payments
+    where branch_id = any (p_scope.branch_ids)
+      and created_at >= (p_scope.period).starts and created_at < p_scope.tomorrow
+    group by branch_id, method
+  );
+end;
+$$;
+
+create function private.period_revenue_figures(
+  p_scope private.dashboard_scope,
+  p_takings private.taking[]
+)
+returns jsonb
+language plpgsql
+stable
+as $$
 begin
   return (
-    with takings as (
-      select method, sum(amount) as amount
-      from public.payments
-      where branch_id = any (p_scope.branch_ids)
-        and created_at >= v_start and created_at < p_scope.tomorrow
+    with by_method as (
+      select method, coalesce(sum(amount), 0) as amount
+      from unnest(enum_range(null::public.payment_method)) method
+      left join unnest(p_takings) using (method)
       group by method
     )
-    select jsonb_object_agg('revenue_' || method, private.figure(
-      p_scope, coalesce(amount, 0), jsonb_build_object('paid_from', v_start, 'method', method)
-    ))
-    from unnest(enum_range(null::public.payment_method)) method
-    left join takings using (method)
+    select
+      jsonb_object_agg('revenue_' || method, private.figure(
+        p_scope, amount, jsonb_build_object('paid_from', (p_scope.period).starts, 'method', method)
+      ))
+      || jsonb_build_object(
+        'revenue_period', private.revenue_figure(p_scope, p_scope.period, sum(amount))
+      )
+    from by_method
   );
 end;
 $$;

@@ -63,21 +63,26 @@ begin
 end;
 $$;
 
-create function private.branch_rows(p_scope private.dashboard_scope)
+create function private.branch_rows(
+  p_scope private.dashboard_scope,
+  p_takings private.taking[],
+  p_deliveries private.branch_deliveries[]
+)
 returns json[]
 language plpgsql
 stable
 as $$
-declare
-  v_start timestamptz := (p_scope.period).starts;
 begin
   return array(
     select json_build_object(
       'branch_id', b.id, 'name', b.name, 'open', work.open, 'overdue', work.overdue,
-      'revenue', revenue, 'turnaround_hours', speed.hours
+      'revenue', revenue, 'turnaround_hours', private.turnaround_hours(array[delivered])
     )
     from public.branches b
-    cross join private.revenue_between(array[b.id], v_start, p_scope.tomorrow) revenue
+    join unnest(p_deliveries) delivered on delivered.branch_id = b.id
+    cross join lateral (
+      select coalesce(sum(amount), 0) as revenue from unnest(p_takings) where branch_id = b.id
+    ) taken
     cross join lateral (
       select
         count(*) as open,
@@ -85,13 +90,8 @@ begin
       from public.orders o
       where o.branch_id = b.id and private.is_open(o.status)
     ) work
-    cross join lateral (
-      select private.hours(sum(delivered_at - created_at) / count(*)) as hours
-      from public.orders
-      where branch_id = b.id and delivered_at >= v_start and delivered_at < p_scope.tomorrow
-    ) speed
     where b.id = any (p_scope.branch_ids)
-      and (b.active or revenue <> 0 or speed.hours is not null)
+      and (b.active or revenue <> 0 or delivered.orders > 0)
     order by lower(b.name), b.id
   );
 end;
@@ -109,6 +109,9 @@ as $$
 declare
   v_scope private.dashboard_scope :=
     private.scope_dashboard(private.require_caller('manager'), p_period, p_branch_id, p_now);
+  v_takings private.taking[] := private.period_takings(v_scope);
+  v_deliveries private.branch_deliveries[] :=
+    private.deliveries_between(v_scope.branch_ids, (v_scope.period).starts, v_scope.tomorrow);
   v_staff json[] := private.staff_rows(v_scope);
   v_unassigned json := v_staff[cardinality(v_staff)];
 begin
@@ -122,13 +125,12 @@ begin
     'figures',
     private.open_order_figures(v_scope)
       || private.today_figures(v_scope)
-      || private.turnaround_figures(v_scope)
-      || private.method_figures(v_scope)
+      || private.turnaround_figures(v_scope, v_deliveries)
+      || private.period_revenue_figures(v_scope, v_takings)
       || private.unpaid_figures(v_scope)
       || jsonb_build_object(
         'revenue_today', private.revenue_figure(v_scope, v_scope.today),
         'revenue_week', private.revenue_figure(v_scope, v_scope.week),
-        'revenue_period', private.revenue_figure(v_scope, v_scope.period),
         'unassigned_tasks', jsonb_build_object(
           'value', v_unassigned -> 'unfinished', 'filter', v_unassigned -> 'filter'
         )
@@ -136,7 +138,7 @@ begin
     'revenue_bars', private.revenue_bars(v_scope),
     'top_services', private.top_services(v_scope),
     'status_hours', private.status_hours(v_scope),
-    'branches', private.branch_rows(v_scope),
+    'branches', private.branch_rows(v_scope, v_takings, v_deliveries),
     'staff', v_staff
   );
 end;

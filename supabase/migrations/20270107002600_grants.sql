@@ -36,7 +36,4 @@ grant select, insert, update, delete on all tables in schema public to service_r
 grant execute on function public.next_erased_files to service_role;
 
 -- Indexes and generated columns run these as whoever writes the row.
-grant execute on function
-  private.fold, private.is_open, private.is_unpaid, private.is_unfinished,
-  private.seconds_by_status
-to service_role;
+grant execute on function private.fold, private.seconds_by_status to service_role;

@@ -1,7 +1,7 @@
 -- What must hold of every table and function, including those that are added later.
 begin;
 create extension if not exists pgtap with schema extensions;
-select plan(7);
+select plan(8);
 
 create temporary view own_tables as
 select oid, relname, relnamespace, relrowsecurity
@@ -54,6 +54,12 @@ select is_empty(
      join pg_attribute on attrelid = conrelid and attname = 'business_id'
      where contype = 'f' and connamespace = 'public'::regnamespace and attnum <> all (conkey) $$,
   'Every foreign key includes the business, so no row can point into another'
+);
+
+select is_empty(
+  $$ select indexrelid::regclass from pg_index
+     where pg_get_expr(indpred, indrelid) ~ 'private\.' $$,
+  'No partial index depends on a function that users may not run'
 );
 
 select * from finish();
