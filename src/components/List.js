@@ -9,6 +9,13 @@ function NextPage({ query }) {
   return query.hasNextPage ? <Button label="Show more" onPress={query.fetchNextPage} /> : null;
 }
 
+async function readOn(query) {
+  if (!query.hasNextPage || query.isFetchingNextPage || query.error) return;
+  // The end is reported once, so a refresh under way is waited for.
+  if (query.isFetching) await query.refetch({ cancelRefetch: false });
+  await query.fetchNextPage({ cancelRefetch: false });
+}
+
 // On the web a scroll's last event comes 100 ms late. If a tap has hidden the list by then, the
 // event reads as the top, and the list would come back blank.
 function renderScrollView({ onScroll, ...props }) {
@@ -27,9 +34,7 @@ export default function List({ query, renderRow, header, empty }) {
       ListHeaderComponent={header}
       ListEmptyComponent={<QueryState query={query}>{() => empty}</QueryState>}
       ListFooterComponent={<NextPage query={query} />}
-      onEndReached={() =>
-        query.hasNextPage && !query.isFetching && !query.error && query.fetchNextPage()
-      }
+      onEndReached={() => readOn(query)}
       onEndReachedThreshold={1}
       windowSize={9}
     />
