@@ -66,6 +66,20 @@ begin
 end;
 $$;
 
+create function private.require_unused_name(p_noun text, p_name text, p_in_use text[])
+returns void
+language plpgsql
+stable
+as $$
+begin
+  perform private.require(
+    private.fold(p_name) not in (select private.fold(unnest(p_in_use))),
+    format('Another %s already has this name.', p_noun),
+    'name'
+  );
+end;
+$$;
+
 create function public.save_branch(p_branch_id uuid, p_branch jsonb)
 returns jsonb
 language plpgsql
@@ -91,15 +105,13 @@ begin
     'A prefix is 1 to 6 letters or digits.',
     'prefix'
   );
-  perform private.require(
-    not v_new.active or private.fold(v_new.name) not in (
-      select private.fold(name)
+  if v_new.active then
+    perform private.require_unused_name('branch', v_new.name, array(
+      select name
       from public.branches
       where business_id = v_caller.business_id and active and id <> p_branch_id
-    ),
-    'Another branch already has this name.',
-    'name'
-  );
+    ));
+  end if;
   if v_old.id is not null then
     perform private.check_branch_change(v_old, v_new);
   end if;
@@ -145,15 +157,13 @@ begin
   v_new.name := private.required_text(v_new.name, 80, 'name', 'name');
   v_new.price := private.checked_amount(v_new.price, 'price');
   v_new.active := coalesce(v_new.active, true);
-  perform private.require(
-    not v_new.active or private.fold(v_new.name) not in (
-      select private.fold(name)
+  if v_new.active then
+    perform private.require_unused_name('service', v_new.name, array(
+      select name
       from public.services
       where business_id = v_caller.business_id and active and id <> p_service_id
-    ),
-    'Another service already has this name.',
-    'name'
-  );
+    ));
+  end if;
 
   insert into public.services (id, business_id, name, unit, price, active)
   values (p_service_id, v_caller.business_id, v_new.name, v_new.unit, v_new.price, v_new.active)
