@@ -141,3 +141,14 @@ describe('editing', () => {
     expect(await owner.edit(order, smuggled)).toMatchObject({ status, branch_id, number, paid });
   });
 });
+
+test('an inline customer cannot be renamed through an order once they have another', async () => {
+  const { staff: clerk } = await openLaundry();
+  const ana = { name: 'Ana', phone: '+12025550199' };
+  const order = await clerk.create({ new_customer: ana });
+  await clerk.create({ customer_id: order.customer_id });
+
+  const renaming = clerk.edit(order, { new_customer: { ...ana, name: 'Bob' } });
+  await expect(renaming).rejects.toThrow('can no longer be changed');
+  expect((await clerk.read(order)).customer.name).toBe('Ana');
+});
